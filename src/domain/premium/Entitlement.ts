@@ -1,0 +1,7 @@
+import type { Timestamp } from '../dates/LocalDate';
+
+export interface Entitlement {
+  premium: boolean;
+  productId?: string;
+  verifiedAt?: Timestamp;
+}
