@@ -1,0 +1,35 @@
+import type { Language } from '../domain/Language';
+import countryNames from './countryNames.json';
+import countryTable from './countryTable.json';
+import fullTimeWeeklyHours from './fullTimeWeeklyHours.json';
+
+export interface Country {
+  /** ISO 3166 alpha-2 code. */
+  code: string;
+  currency: string;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+  /** The app's languages that are official in the country. */
+  languages: string[];
+  fullTimeWeeklyHours?: number;
+}
+
+const NAMES: Record<Language, Record<string, string>> = countryNames;
+const WEEKLY_HOURS: Record<string, number> = fullTimeWeeklyHours;
+
+const COUNTRIES = new Map<string, Country>(
+  Object.entries(countryTable).map(([code, country]) => [
+    code,
+    { code, ...country, fullTimeWeeklyHours: WEEKLY_HOURS[code] },
+  ]),
+);
+
+export const COUNTRY_CODES = Object.keys(countryTable);
+
+export function findCountry(code: string): Country | undefined {
+  return COUNTRIES.get(code);
+}
+
+export function getCountryName(code: string, language: Language): string {
+  return NAMES[language][code] ?? code;
+}
