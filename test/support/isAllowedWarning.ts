@@ -1,0 +1,22 @@
+/** Console output that does not fail a Jest or Playwright test. Only libraries belong here. */
+const ALLOWED_WARNINGS = [
+  {
+    pattern: /Some of the callbacks in the gesture are worklets/,
+    reason:
+      "Jest loads gesture-handler's CommonJS build, whose swipeable is not workletised. Metro loads its source.",
+  },
+  {
+    pattern: /dependencies should only be used (in|on the) web/i,
+    reason:
+      'Bottom-sheet passes dependency arrays to Reanimated hooks (gorhom/react-native-bottom-sheet#2758).',
+  },
+  {
+    pattern:
+      /An update to (ForwardRef\()?(FlashList|RecyclerViewComponent|ViewHolderCollection)\)? inside a test was not wrapped in act/,
+    reason: 'FlashList commits its layout from timers of its own.',
+  },
+];
+
+export function isAllowedWarning(message: string): boolean {
+  return ALLOWED_WARNINGS.some(({ pattern }) => pattern.test(message));
+}
