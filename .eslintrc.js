@@ -44,8 +44,8 @@ const IMPORT_ZONES = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `src/${layer}/**/*`,
     from: 'src',
-    except: [layer, ...allowedLayers],
-    message: `${layer} may import only: ${[layer, ...allowedLayers].join(', ')}.`,
+    except: [...new Set([layer, ...allowedLayers])],
+    message: `See ALLOWED_IMPORTS['${layer}'] in .eslintrc.js.`,
   })),
   {
     target: 'src/{screens,components,hooks,providers}/**/*',
@@ -164,7 +164,7 @@ module.exports = {
       rules: restrictImports(NETWORK_IMPORTS),
     },
     {
-      files: ['src/services/rates/**', 'src/services/crash/**'],
+      files: ['src/services/{rates,crash,http}/**'],
       rules: restrictImports(),
     },
     {

@@ -1,6 +1,5 @@
 const { TestEnvironment: NodeEnvironment } = require('jest-environment-node');
-
-const DEFAULT_TIME_ZONE = 'Europe/Berlin';
+const { DEFAULT_TIME_ZONE } = require('./defaultTime');
 
 function setTimeZone(timeZone) {
   process.env.TZ = timeZone;

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { installAppStateFake } from './changeAppState';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -18,3 +19,5 @@ AccessibilityInfo.isReduceMotionEnabled = async () => true;
 require('react-native-reanimated').setUpTests();
 
 configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(installAppStateFake);

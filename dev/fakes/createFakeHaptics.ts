@@ -1,0 +1,15 @@
+import type { HapticEffect, Haptics } from '../../src/services/haptics/Haptics';
+
+interface FakeHaptics extends Haptics {
+  readonly playedEffects: HapticEffect[];
+}
+
+export function createFakeHaptics(): FakeHaptics {
+  const playedEffects: HapticEffect[] = [];
+  return {
+    playedEffects,
+    playEffect(effect) {
+      playedEffects.push(effect);
+    },
+  };
+}
