@@ -88,10 +88,8 @@ function buildCountryNames(language: Language) {
 /** Names are capitalised because they appear alone, as list rows. */
 function buildCurrencyNames(language: Language) {
   const texts = readCurrencyTexts(language);
-  const englishTexts = readCurrencyTexts('en');
   return buildTable(currencyCodes, code => {
-    const name =
-      texts[code]?.displayName ?? englishTexts[code]?.displayName ?? code;
+    const name = texts[code]?.displayName ?? code;
     return name.charAt(0).toUpperCase() + name.slice(1);
   });
 }

@@ -22,6 +22,8 @@ const PREFIX_PATTERN = /^(?:[\p{L}/]\.|[^\d.,\u066b-])*/u;
 const SUFFIX_PATTERN = /[^\d.,\u066b-]\D*$/;
 /** Price tags write a whole amount as "12,-", "12.--" or "12/-". */
 const WHOLE_AMOUNT_MARK_PATTERN = /(\d)[.,/]-+(?!.*\d)/;
+/** "3k" can mean 3,000 even where K is the symbol of the selected currency. */
+const THOUSANDS_SUFFIX_PATTERN = /\d ?k$/i;
 
 function toSymbolKey(symbol: string): string {
   return symbol.replace(/[. ]/g, '').toUpperCase();
@@ -31,7 +33,7 @@ function includesSymbol(symbols: string[], symbolKey: string): boolean {
   return symbols.some(symbol => toSymbolKey(symbol) === symbolKey);
 }
 
-/** A single letter is more often a multiplier or a typo ("3k") than a currency (kyat). */
+/** A single Latin letter ("12q") is more often a typo than a currency symbol. */
 function isCurrencySymbol(symbolKey: string, rules: AmountRules): boolean {
   return (
     !/^[A-Z]$/.test(symbolKey) &&
@@ -54,8 +56,12 @@ export function parseAmount(
   text: string,
   rules: AmountRules,
 ): AmountParseResult {
+  const normalizedText = normalizeNumberText(text);
+  if (THOUSANDS_SUFFIX_PATTERN.test(normalizedText)) {
+    return { status: 'letters' };
+  }
   const { numberText, affixes } = splitAffixes(
-    normalizeNumberText(text).replace(WHOLE_AMOUNT_MARK_PATTERN, '$1'),
+    normalizedText.replace(WHOLE_AMOUNT_MARK_PATTERN, '$1'),
   );
   const unexpectedAffix = affixes.find(
     affix => !includesSymbol(rules.currencySymbols, affix),

@@ -24,7 +24,7 @@ export type DecimalParseResult =
     };
 
 const GROUP_SIZE = 3;
-const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+export const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 
 /** No grouping, groups of three (1,234,567), and Indian grouping (12,34,567). */
 const INTEGER_PATTERNS = [

@@ -1,5 +1,8 @@
 import { normalizeNumberText } from '../../domain/amount/normalizeNumberText';
-import type { NumberSeparators } from '../../domain/amount/parseDecimal';
+import {
+  ARABIC_DECIMAL_SEPARATOR,
+  type NumberSeparators,
+} from '../../domain/amount/parseDecimal';
 import { roundToFractionDigits } from '../../domain/amount/roundToFractionDigits';
 import { getNumberFormat } from './intlCache';
 
@@ -55,6 +58,10 @@ export function createNumberFormatter(locale: string) {
       /\d/g,
       '',
     );
+    if (separators.endsWith(ARABIC_DECIMAL_SEPARATOR)) {
+      // These countries write 1,234.5 with a Latin keypad.
+      return { groupSeparator: ',', decimalSeparator: '.' };
+    }
     return {
       groupSeparator: separators.charAt(0),
       decimalSeparator: separators.endsWith(',') ? ',' : '.',
