@@ -80,6 +80,8 @@ const PHONE_ONLY_IMPORTS = {
     'react-native-vision-camera',
     'createNative*',
     'Native*',
+    'native[A-Z]*',
+    'hermes[A-Z]*',
   ],
   caseSensitive: true,
   message: 'Phone-only code reaches the app through AppServices.',
