@@ -1,0 +1,5 @@
+import type { Clock } from './Clock';
+
+export const systemClock: Clock = {
+  getCurrentTime: () => new Date(),
+};
