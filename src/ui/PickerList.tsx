@@ -1,0 +1,91 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { IllustrationTile } from './IllustrationTile';
+import { OptionRow, type Option } from './OptionRow';
+import { SectionHeader } from './SectionHeader';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { SCREEN_GUTTER, SPACING } from './tokens';
+import { useBottomInset } from './useBottomInset';
+
+export interface PickerOption<Value> extends Option<Value> {
+  /** Consecutive options with the same section title share one header. */
+  sectionTitle?: string;
+}
+
+interface PickerListProps<Value> {
+  options: readonly PickerOption<Value>[];
+  selectedValue?: Value;
+  onSelect: (value: Value) => void;
+  emptyMessage: string;
+}
+
+export function PickerList<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+  emptyMessage,
+}: PickerListProps<Value>) {
+  const bottomInset = useBottomInset();
+
+  function renderOption({
+    item,
+    index,
+  }: ListRenderItemInfo<PickerOption<Value>>) {
+    const isSectionStart =
+      item.sectionTitle !== options[index - 1]?.sectionTitle;
+    return (
+      <>
+        {isSectionStart && item.sectionTitle ? (
+          <View style={styles.sectionHeader}>
+            <SectionHeader title={item.sectionTitle} isSubtle />
+          </View>
+        ) : null}
+        <OptionRow
+          option={item}
+          isSelected={item.value === selectedValue}
+          onSelect={onSelect}
+        />
+      </>
+    );
+  }
+
+  return (
+    <BottomSheetFlatList
+      data={options}
+      renderItem={renderOption}
+      keyExtractor={(option: PickerOption<Value>) =>
+        `${option.sectionTitle}:${option.value}`
+      }
+      initialNumToRender={14}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="none"
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_GUTTER,
+        paddingBottom: bottomInset,
+      }}
+      ListEmptyComponent={
+        <Stack align="center" style={styles.emptyState}>
+          <IllustrationTile
+            name="magnifying_glass_tilted_left"
+            size={72}
+            tone="primary"
+          />
+          <Text color="textSecondary" align="center">
+            {emptyMessage}
+          </Text>
+        </Stack>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  emptyState: { padding: SPACING.xl },
+});
