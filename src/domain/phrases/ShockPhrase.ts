@@ -1,7 +1,5 @@
 import type { Language, LocalizedText } from '../Language';
 
-type PluralCategory = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
-
 /** Compares the work time with a fixed duration in clock time. */
 interface ReferenceClaim {
   comparison: 'about' | 'longer' | 'shorter' | 'multiple';
@@ -13,6 +11,12 @@ interface ProfileClaim {
   comparison: 'workTime' | 'payShare' | 'payMonths';
 }
 
+/** Texts by the CLDR plural category of `{{count}}`, which is never below 3. */
+interface PluralTexts {
+  few?: string;
+  many?: string;
+}
+
 interface PhraseContent {
   /** Saved entries refer to it, so a released id is never removed or reused. */
   id: string;
@@ -21,10 +25,8 @@ interface PhraseContent {
   /** Inclusive. */
   maxMinutes: number;
   texts: LocalizedText;
-  /** Replaces a text where the plural category of `{{count}}` changes the counted noun. */
-  pluralTexts?: Partial<
-    Record<Language, Partial<Record<PluralCategory, string>>>
-  >;
+  /** Overrides `texts` where the counted noun has several plural forms. */
+  pluralTexts?: Partial<Record<Language, PluralTexts>>;
 }
 
 export type ShockPhrase = PhraseContent & (ReferenceClaim | ProfileClaim);
