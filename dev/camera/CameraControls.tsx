@@ -32,7 +32,8 @@ export function CameraControls({ camera }: { camera: PreviewCamera }) {
   }
 
   return (
-    <>
+    <fieldset>
+      <legend>Camera</legend>
       {SELECTS.map(({ name, label, options }) => (
         <label key={name}>
           {label}
@@ -52,6 +53,6 @@ export function CameraControls({ camera }: { camera: PreviewCamera }) {
         Photo file
         <input type="file" accept="image/*" onChange={handlePhotoChange} />
       </label>
-    </>
+    </fieldset>
   );
 }
