@@ -15,6 +15,14 @@ const ALLOWED_WARNINGS = [
       /An update to (ForwardRef\()?(FlashList|RecyclerViewComponent|ViewHolderCollection)\)? inside a test was not wrapped in act/,
     reason: 'FlashList commits its layout from timers of its own.',
   },
+  {
+    pattern: /An update to BottomTabView inside a test was not wrapped in act/,
+    reason: 'The tab navigator ends each transition from a timer of its own.',
+  },
+  {
+    pattern: /\[Reanimated\] Reduced motion setting is enabled/,
+    reason: 'Tests turn reduced motion on, so that animations end at once.',
+  },
 ];
 
 export function isAllowedWarning(message: string): boolean {

@@ -4,6 +4,10 @@ import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { installAppStateFake } from './changeAppState';
 
+jest.mock(
+  '@gorhom/bottom-sheet',
+  () => require('../fakes/bottomSheetMock').bottomSheetMock,
+);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

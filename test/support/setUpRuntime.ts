@@ -26,11 +26,15 @@ function recordMessage(...values: unknown[]): void {
   }
 }
 
-// A test that expects console output replaces these implementations with its own.
-beforeEach(() => {
+function interceptConsole(): void {
   jest.spyOn(console, 'warn').mockImplementation(recordMessage);
   jest.spyOn(console, 'error').mockImplementation(recordMessage);
-});
+}
+
+// Output during imports counts against the file's first test.
+interceptConsole();
+// A test that expects console output replaces these implementations with its own.
+beforeEach(interceptConsole);
 
 afterEach(() => {
   const messages = [...new Set(unexpectedMessages.splice(0))];

@@ -1,0 +1,46 @@
+import { loadAppData } from '../../src/storage/loadAppData';
+import { createPreviewCamera } from '../camera/createPreviewCamera';
+import { createFakeClock } from '../fakes/createFakeClock';
+import { createSharedFakes } from '../fakes/createSharedFakes';
+import { createPreviewRecognizer } from '../recognizer/createPreviewRecognizer';
+import { createPreviewStorage } from './createPreviewStorage';
+import type { PreviewSettings } from './previewSettings';
+
+export type PreviewServices = Awaited<ReturnType<typeof createPreviewServices>>;
+
+declare global {
+  interface Window {
+    /** The running app's stand-ins, for browser tests and the console. */
+    fakes: PreviewServices;
+  }
+}
+
+export async function createPreviewServices(settings: PreviewSettings) {
+  const now = new Date(settings.time ?? Date.now());
+  const clock = createFakeClock(now, { isRunning: true });
+  const storage = createPreviewStorage(settings, now);
+  const loadResult = await loadAppData(storage, now);
+  const entitlement =
+    loadResult.status === 'loaded' ? loadResult.data.entitlement : undefined;
+
+  const fakes = createSharedFakes(clock, entitlement);
+  const browserLocale = new Intl.Locale(
+    Intl.DateTimeFormat().resolvedOptions().locale,
+  );
+  fakes.device.languageCodes = [settings.language ?? browserLocale.language];
+
+  const camera = createPreviewCamera();
+  camera.settings.setState({
+    outcome: settings.camera,
+    source: settings.cameraSource,
+    permissionStatus: settings.cameraPermission,
+  });
+
+  return {
+    ...fakes,
+    camera,
+    clock,
+    recognizer: createPreviewRecognizer(),
+    storage,
+  };
+}
