@@ -1,3 +1,4 @@
+import { roundToFractionDigits } from '../amount/roundToFractionDigits';
 import { WEEKS_PER_YEAR } from '../profile/calculateHourlyRate';
 import type { WorkSchedule } from '../profile/Profile';
 import { MINUTES_PER_HOUR } from './calculateWorkMinutes';
@@ -28,10 +29,6 @@ export function getMinutesPerUnit({
   };
 }
 
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
-
 /** Rounds before it chooses the unit, so 59.7 minutes is 1 hour and never 60 minutes. */
 export function toWorkTime(
   workMinutes: number,
@@ -43,16 +40,19 @@ export function toWorkTime(
   if (minutes < minutesPerUnit.hours) {
     return { unit: 'minutes', value: minutes };
   }
-  const hours = roundToTenth(workMinutes / minutesPerUnit.hours);
+  const hours = roundToFractionDigits(workMinutes / minutesPerUnit.hours, 1);
   if (hours < schedule.hoursPerDay) {
     return { unit: 'hours', value: hours };
   }
-  const workdays = roundToTenth(workMinutes / minutesPerUnit.workdays);
+  const workdays = roundToFractionDigits(
+    workMinutes / minutesPerUnit.workdays,
+    1,
+  );
   if (workdays < minutesPerUnit.years / minutesPerUnit.workdays) {
     return { unit: 'workdays', value: workdays };
   }
   return {
     unit: 'years',
-    value: roundToTenth(workMinutes / minutesPerUnit.years),
+    value: roundToFractionDigits(workMinutes / minutesPerUnit.years, 1),
   };
 }
