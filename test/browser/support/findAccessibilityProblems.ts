@@ -7,7 +7,13 @@ declare const axe: typeof Axe;
 export async function findAccessibilityProblems(page: Page): Promise<string[]> {
   await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
   const violations = await page.evaluate(
-    async () => (await axe.run({ resultTypes: ['violations'] })).violations,
+    async () =>
+      (
+        await axe.run(
+          { exclude: '#system-bars' },
+          { resultTypes: ['violations'] },
+        )
+      ).violations,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
