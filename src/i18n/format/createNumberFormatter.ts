@@ -30,6 +30,14 @@ export function createNumberFormatter(locale: string) {
     return formatDecimal(value, maxFractionDigits, true);
   }
 
+  /** Keeps trailing zeros, so that a changing number keeps its length. */
+  function formatFixedNumber(value: number, fractionDigits: number): string {
+    return getNumberFormat(locale, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    }).format(roundToFractionDigits(value, fractionDigits));
+  }
+
   /** Formats the initial text of an hours or count field. */
   function formatNumberInput(value: number): string {
     return formatDecimal(value, DEFAULT_FRACTION_DIGITS, false);
@@ -68,5 +76,11 @@ export function createNumberFormatter(locale: string) {
     };
   }
 
-  return { formatNumber, formatNumberInput, formatPercent, getSeparators };
+  return {
+    formatNumber,
+    formatFixedNumber,
+    formatNumberInput,
+    formatPercent,
+    getSeparators,
+  };
 }

@@ -1,0 +1,41 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../hooks/useServices';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { useToast } from '../ui/useToast';
+
+interface SharePreviewProps {
+  text: string;
+  onShared: () => void;
+  /** Options that change `text`. */
+  children?: ReactNode;
+}
+
+/** The content of a share sheet: it shows the exact text before anything leaves the app. */
+export function SharePreview({ text, onShared, children }: SharePreviewProps) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const { showToast } = useToast();
+
+  function shareText() {
+    sharing
+      .shareText(text)
+      .then(onShared, () =>
+        showToast({ message: t('app.shareFailed'), tone: 'danger' }),
+      );
+  }
+
+  return (
+    <Stack>
+      <Card>
+        <Text selectable>{text}</Text>
+      </Card>
+      {children}
+      <Button icon={Share} label={t('app.shareText')} onPress={shareText} />
+    </Stack>
+  );
+}

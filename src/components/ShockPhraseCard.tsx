@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import type { Calculation } from '../domain/calculation/Calculation';
+import { formatShockPhrase } from '../i18n/formatShockPhrase';
+import { useFormatter } from '../i18n/useFormatter';
+import { Card } from '../ui/Card';
+import { Illustration } from '../ui/Illustration';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { useWindowDimensions } from 'react-native';
+
+/** On a narrower screen the phrase needs the illustration's width to fit on three lines. */
+const MIN_WIDTH_FOR_ILLUSTRATION = 375;
+
+export function ShockPhraseCard({
+  calculation,
+  action,
+}: {
+  calculation: Calculation;
+  action?: ReactNode;
+}) {
+  const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <Card tone="warning" padding="md">
+      <Row gap="sm">
+        {width / fontScale >= MIN_WIDTH_FOR_ILLUSTRATION && (
+          <Illustration name="astonished_face" size={40} />
+        )}
+        <Stack flex={1}>
+          <Text variant="bodyStrong" testID="shock-phrase" aria-live="polite">
+            {formatShockPhrase(calculation, formatter)}
+          </Text>
+        </Stack>
+        {action}
+      </Row>
+    </Card>
+  );
+}
