@@ -14,6 +14,14 @@ const CACHE_DIRECTORY = path.join(
   PROJECT_DIRECTORY,
   'node_modules/.cache/worklets',
 );
+// A change to either file invalidates the cache.
+const COMPILER_PATHS = [
+  import.meta.filename,
+  path.join(
+    PROJECT_DIRECTORY,
+    'node_modules/react-native-worklets/package.json',
+  ),
+];
 
 const WORKLET_PACKAGE_PATTERN =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\//;
@@ -40,8 +48,8 @@ async function compileWorklets(sourceCode, filename) {
 
 /** Runs the worklets Babel plugin. Its output is cached, because it takes most of a build's time. */
 export function createWorkletsPlugin() {
-  const lockfileHash = hashText(
-    readFileSync(path.join(PROJECT_DIRECTORY, 'package-lock.json')),
+  const compilerHash = hashText(
+    COMPILER_PATHS.map(filePath => readFileSync(filePath, 'utf8')).join(),
   );
   mkdirSync(CACHE_DIRECTORY, { recursive: true });
 
@@ -58,7 +66,7 @@ export function createWorkletsPlugin() {
           return null;
         }
         const cacheKey = hashText(
-          [lockfileHash, process.env.NODE_ENV, filename, sourceCode].join('\n'),
+          [compilerHash, process.env.NODE_ENV, filename, sourceCode].join('\n'),
         );
         const cachePath = path.join(CACHE_DIRECTORY, `${cacheKey}.json`);
         if (existsSync(cachePath)) {
