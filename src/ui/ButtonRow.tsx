@@ -1,31 +1,34 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Row } from './Row';
+import { SPACING } from './tokens';
 
-/** The share of the row that its children split equally. The remainder covers the gaps. */
-const SHARED_WIDTH_PERCENT = 90;
-
-interface ButtonRowProps extends ViewProps {
-  children: ReactNode;
-}
+/** Just under 100, so that pixel rounding never wraps the last control. */
+const ROW_WIDTH_PERCENT = 99.5;
 
 /** Controls of equal width. One with a long label takes more, or moves to a line of its own. */
-export function ButtonRow({ children, style, ...props }: ButtonRowProps) {
+export function ButtonRow({ children, style, ...props }: ViewProps) {
   const controls = Children.toArray(children).filter(isValidElement);
-  const minWidth = `${SHARED_WIDTH_PERCENT / controls.length}%` as const;
+  const minWidth = `${ROW_WIDTH_PERCENT / controls.length}%` as const;
 
   return (
-    <Row {...props} canWrap gap="sm" style={[styles.row, style]}>
+    <View {...props} style={[styles.row, style]}>
       {controls.map(control => (
         <View key={control.key} style={[styles.cell, { minWidth }]}>
           {control}
         </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
+// Padding separates the cells, because a column gap would add to their percentage widths.
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch' },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'stretch',
+    rowGap: SPACING.sm,
+    marginHorizontal: -SPACING.xs,
+  },
+  cell: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.xs },
 });

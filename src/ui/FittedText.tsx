@@ -7,6 +7,7 @@ import { Text, type TextProps } from './Text';
 import { useFittedFontSize } from './useFittedFontSize';
 
 const UNIT_SCALE = 0.45;
+const MIN_ONE_LINE_FONT_SIZE = 16;
 
 interface FittedTextProps extends Pick<
   TextProps,
@@ -20,7 +21,7 @@ interface FittedTextProps extends Pick<
   style?: StyleProp<ViewStyle>;
 }
 
-/** One line of text that shrinks to the available width. */
+/** Text that shrinks to fit one line. It wraps between words only if it would become too small. */
 export function FittedText({
   children,
   unit,
@@ -35,10 +36,21 @@ export function FittedText({
     ? estimateTextWidth(' ') + estimateTextWidth(unit) * UNIT_SCALE
     : 0;
   const widthInEm = estimateTextWidth(children) + unitWidth;
-  const { fittedFontSize, maxFontSize, onLayout } = useFittedFontSize(
-    variant,
-    widthInEm,
+  const {
+    fittedFontSize: oneLineFontSize,
+    availableWidth,
+    maxFontSize,
+    onLayout,
+  } = useFittedFontSize(variant, widthInEm);
+  const longestWordWidth = Math.max(
+    ...children.split(' ').map(estimateTextWidth),
   );
+  const wrappedFontSize = Math.min(
+    MIN_ONE_LINE_FONT_SIZE,
+    maxFontSize,
+    availableWidth / longestWordWidth,
+  );
+  const fittedFontSize = Math.max(oneLineFontSize, wrappedFontSize);
   const isCounting = countUpText !== children;
   const fontProps = { variant, color, fittedFontSize };
   const unitSuffix = unit ? (

@@ -14,10 +14,12 @@ import { useTheme } from './useTheme';
 
 /** The dark card that holds a screen's main figure. Its content uses the hero colour tokens. */
 export function HeroCard({ children, style, ...props }: StackProps) {
-  const { colors } = useTheme();
+  const { colors, direction } = useTheme();
   const styles = useStyles();
   const baseGradientId = useId();
   const glowGradientId = useId();
+  // The glow lowers text contrast, so it stays in the corner opposite the start of the text.
+  const glowX = direction === 'rtl' ? 5 : 95;
 
   return (
     <Stack {...props} style={[styles.card, style]}>
@@ -41,9 +43,9 @@ export function HeroCard({ children, style, ...props }: StackProps) {
             </LinearGradient>
             <RadialGradient
               id={glowGradientId}
-              cx={95}
+              cx={glowX}
               cy={0}
-              fx={95}
+              fx={glowX}
               fy={0}
               r={85}
               gradientUnits="userSpaceOnUse"

@@ -16,6 +16,7 @@ interface OptionCardProps {
   titleScript?: Script;
   subtitle?: string;
   illustration?: IllustrationName;
+  illustrationSize?: number;
   /** Replaces the check mark of the selected card. Pass `null` for neither. */
   trailing?: ReactNode;
   isSelected: boolean;
@@ -33,6 +34,7 @@ export function OptionCard({
   titleScript,
   subtitle,
   illustration,
+  illustrationSize,
   trailing,
   isSelected,
   style,
@@ -48,7 +50,9 @@ export function OptionCard({
       hapticEffect="selection"
       style={[styles.card, isSelected && styles.selected, style]}
     >
-      {illustration && <IllustrationTile name={illustration} />}
+      {illustration && (
+        <IllustrationTile name={illustration} size={illustrationSize} />
+      )}
       <Stack flex={1} gap="none">
         <Text variant="bodyStrong" script={titleScript}>
           {title}

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { Badge } from './Badge';
 import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
@@ -13,6 +14,8 @@ export interface Option<Value> {
   title: string;
   subtitle?: string;
   illustration?: IllustrationName;
+  /** A picture in place of `illustration`. */
+  leading?: ReactNode;
   /** A short remark, shown as a badge at the end edge. */
   note?: string;
   isDisabled?: boolean;
@@ -45,7 +48,11 @@ export function OptionRow<Value>({
         title={title}
         subtitle={subtitle}
         leading={
-          illustration && <IllustrationTile name={illustration} size={36} />
+          illustration ? (
+            <IllustrationTile name={illustration} size={36} />
+          ) : (
+            option.leading
+          )
         }
         trailing={
           <>

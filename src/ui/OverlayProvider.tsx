@@ -1,35 +1,24 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SetOpenSheetCountContext } from './sheetContexts';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Layer } from './Layer';
+import { SheetStackContext } from './sheetContexts';
 import { ToastProvider } from './ToastProvider';
 
 /** Draws sheets above `children` and toasts above sheets. Sheet content sees only contexts above it. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const sheetStack = useMemo(
+    () => ({ topSheetId: sheetIds.at(-1), setSheetIds }),
+    [sheetIds],
+  );
 
   return (
     <ToastProvider>
-      {/* A modal sheet hides its siblings from VoiceOver. This view keeps the toast out of them. */}
-      <View collapsable={false} style={styles.layer}>
-        <SetOpenSheetCountContext value={setOpenSheetCount}>
-          <BottomSheetModalProvider>
-            <View
-              collapsable={false}
-              importantForAccessibility={
-                openSheetCount > 0 ? 'no-hide-descendants' : 'auto'
-              }
-              style={styles.layer}
-            >
-              {children}
-            </View>
-          </BottomSheetModalProvider>
-        </SetOpenSheetCountContext>
-      </View>
+      <SheetStackContext value={sheetStack}>
+        <BottomSheetModalProvider>
+          <Layer isCovered={sheetIds.length > 0}>{children}</Layer>
+        </BottomSheetModalProvider>
+      </SheetStackContext>
     </ToastProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { flex: 1 },
-});

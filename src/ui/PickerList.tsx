@@ -1,8 +1,18 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useContext } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type ListRenderItemInfo,
+  type ScrollViewProps,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { IllustrationTile } from './IllustrationTile';
 import { OptionRow, type Option } from './OptionRow';
 import { SectionHeader } from './SectionHeader';
+import { IsInsideSheetContext } from './sheetContexts';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { SCREEN_GUTTER, SPACING } from './tokens';
@@ -20,6 +30,11 @@ interface PickerListProps<Value> {
   emptyMessage: string;
 }
 
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} />;
+}
+
+/** A long single-choice list that fills a sheet or a screen. */
 export function PickerList<Value extends string>({
   options,
   selectedValue,
@@ -27,6 +42,7 @@ export function PickerList<Value extends string>({
   emptyMessage,
 }: PickerListProps<Value>) {
   const bottomInset = useBottomInset();
+  const isInsideSheet = useContext(IsInsideSheetContext);
 
   function renderOption({
     item,
@@ -50,34 +66,36 @@ export function PickerList<Value extends string>({
     );
   }
 
-  return (
-    <BottomSheetFlatList
-      data={options}
-      renderItem={renderOption}
-      keyExtractor={(option: PickerOption<Value>) =>
-        `${option.sectionTitle}:${option.value}`
-      }
-      initialNumToRender={14}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="none"
-      contentContainerStyle={{
-        paddingHorizontal: SCREEN_GUTTER,
-        paddingBottom: bottomInset,
-      }}
-      ListEmptyComponent={
-        <Stack align="center" style={styles.emptyState}>
-          <IllustrationTile
-            name="magnifying_glass_tilted_left"
-            size={72}
-            tone="primary"
-          />
-          <Text color="textSecondary" align="center">
-            {emptyMessage}
-          </Text>
-        </Stack>
-      }
-    />
+  const listProps = {
+    data: options,
+    renderItem: renderOption,
+    keyExtractor: option => `${option.sectionTitle}:${option.value}`,
+    initialNumToRender: 14,
+    windowSize: 7,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'none',
+    contentContainerStyle: {
+      paddingHorizontal: SCREEN_GUTTER,
+      paddingBottom: bottomInset,
+    },
+    ListEmptyComponent: (
+      <Stack align="center" style={styles.emptyState}>
+        <IllustrationTile
+          name="magnifying_glass_tilted_left"
+          size={72}
+          tone="primary"
+        />
+        <Text color="textSecondary" align="center">
+          {emptyMessage}
+        </Text>
+      </Stack>
+    ),
+  } satisfies FlatListProps<PickerOption<Value>>;
+
+  return isInsideSheet ? (
+    <BottomSheetFlatList {...listProps} />
+  ) : (
+    <FlatList {...listProps} renderScrollComponent={renderScrollView} />
   );
 }
 

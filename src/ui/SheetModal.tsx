@@ -3,14 +3,16 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from './createThemedStyles';
+import { Layer } from './Layer';
 import { SheetBackdrop } from './SheetBackdrop';
 import { IsInsideSheetContext } from './sheetContexts';
 import { RADII, SPACING } from './tokens';
+import { useIsTopSheet } from './useIsTopSheet';
 import { useSheetPresentation } from './useSheetPresentation';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -33,7 +35,7 @@ export function SheetModal({
   canSwipeToClose = true,
   children,
 }: SheetModalProps) {
-  const styles = useStyles();
+  const isTopSheet = useIsTopSheet();
   const insets = useSafeAreaInsets();
   const { modalRef, requestClose } = useSheetPresentation(onClose);
   const renderBackdrop = useCallback(
@@ -62,31 +64,21 @@ export function SheetModal({
       accessible={false}
       accessibilityLabel={null}
       accessibilityRole={null}
-      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
       <IsInsideSheetContext value>
-        <View
+        <Layer
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={requestClose}
-          style={styles.content}
+          isCovered={!isTopSheet}
         >
           {children}
-        </View>
+        </Layer>
       </IsInsideSheetContext>
     </BottomSheetModal>
-  );
-}
-
-function SheetContainer({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={styles.container}>
-      {children}
-    </View>
   );
 }
 
@@ -101,7 +93,6 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
@@ -118,5 +109,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.borderStrong,
   },
-  content: { flex: 1 },
 }));

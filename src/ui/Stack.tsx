@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING, type SpacingToken } from './tokens';
 
 const ALIGNMENTS = {
@@ -35,9 +35,9 @@ export function Stack({
     <View
       {...props}
       style={[
+        gapStyles[gap],
         {
           flex,
-          gap: SPACING[gap],
           alignItems: ALIGNMENTS[align],
           justifyContent: JUSTIFICATIONS[justify],
         },
@@ -46,3 +46,9 @@ export function Stack({
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACING).map(([token, gap]) => [token, { gap }]),
+  ),
+);

@@ -5,16 +5,17 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
-import { TextInput } from './TextInput';
+import { TextInput, type TextInputProps } from './TextInput';
 import { SPACING } from './tokens';
 
 const INPUT_WIDTH = 52;
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 120;
 
 interface StepperProps extends Pick<
   FieldFrameProps,
   'label' | 'hint' | 'error'
 > {
+  ref?: TextInputProps['ref'];
   /** The typed text. The caller parses it and applies the steps. */
   value: string;
   onChangeText: (text: string) => void;

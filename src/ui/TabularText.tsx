@@ -3,7 +3,7 @@ import { DirectionView } from './DirectionView';
 import { Row } from './Row';
 import { Text, type TextProps } from './Text';
 
-const DIGIT_WIDTH_EM = 0.64;
+const DIGIT_WIDTH_EM = 0.67;
 
 interface TabularTextProps extends Pick<TextProps, 'variant' | 'color'> {
   children: string;

@@ -1,8 +1,11 @@
 import { createContext, type Dispatch, type SetStateAction } from 'react';
 
-export const IsInsideSheetContext = createContext(false);
+interface SheetStack {
+  topSheetId: string | undefined;
+  setSheetIds: Dispatch<SetStateAction<string[]>>;
+}
 
-/** Lets each sheet tell `OverlayProvider` that it is open. */
-export const SetOpenSheetCountContext = createContext<Dispatch<
-  SetStateAction<number>
-> | null>(null);
+/** The open sheets, in the order in which they opened. */
+export const SheetStackContext = createContext<SheetStack | null>(null);
+
+export const IsInsideSheetContext = createContext(false);

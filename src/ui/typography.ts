@@ -53,7 +53,7 @@ const FONTS: Record<Script, Record<FontWeight, TextStyle>> = {
 
 const LINE_HEIGHT_RATIOS: Record<Script, { regular: number; large: number }> = {
   latin: { regular: 1.36, large: 1.18 },
-  arabic: { regular: 1.6, large: 1.5 },
+  arabic: { regular: 1.6, large: 1.4 },
   japanese: { regular: 1.5, large: 1.3 },
 };
 

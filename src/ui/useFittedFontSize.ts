@@ -23,6 +23,7 @@ export function useFittedFontSize(variant: TextVariant, widthInEm: number) {
   return {
     fittedFontSize: Math.min(maxFontSize, availableWidth / widthInEm),
     maxFontSize,
+    availableWidth,
     onLayout,
   };
 }

@@ -1,19 +1,11 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import {
-  useCallback,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
-import { SetOpenSheetCountContext } from './sheetContexts';
 
 /** Presents the modal that receives `modalRef` on mount, and dismisses it on unmount. */
 export function useSheetPresentation(onClose: () => void) {
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
-  const setOpenSheetCount = useContext(SetOpenSheetCountContext);
 
   // The library reports a dismissal after its exit animation, when another sheet may be open.
   // Clearing the callback on unmount stops that late report from closing the other sheet.
@@ -31,13 +23,11 @@ export function useSheetPresentation(onClose: () => void) {
     const modal = modalRef.current;
     Keyboard.dismiss();
     modal?.present();
-    setOpenSheetCount?.(count => count + 1);
     return () => {
       Keyboard.dismiss();
       modal?.dismiss();
-      setOpenSheetCount?.(count => count - 1);
     };
-  }, [setOpenSheetCount]);
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
