@@ -5,9 +5,9 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { calculateHourlyRate } from '../domain/profile/calculateHourlyRate';
 import { convertMoney } from '../domain/rates/convertMoney';
-import { isRateStale } from '../domain/rates/rateAge';
 import { calculateWorkMinutes } from '../domain/workTime/calculateWorkMinutes';
 import { createAmountSchema } from '../i18n/fieldSchemas';
+import { formatStaleRatesNote } from '../i18n/formatStaleRatesNote';
 import { useFormatter } from '../i18n/useFormatter';
 import { useRootNavigation } from '../navigation/routes';
 import type { CalculationInput } from '../store/prepareCalculation';
@@ -33,7 +33,6 @@ export function usePriceForm(initialText = '') {
     rateCache,
   );
   const hasRate = convertedUnit !== undefined;
-  const rateDate = convertedUnit?.rateDate;
 
   const schema = useMemo(
     () =>
@@ -88,13 +87,11 @@ export function usePriceForm(initialText = '') {
             calculateHourlyRate(profile),
           )
         : undefined,
-    /** The "Rates from <date>" note, when the selected currency converts with stale rates. */
-    staleRatesNote:
-      rateDate && isRateStale(rateDate, today)
-        ? formatter.t('app.ratesFrom', {
-            date: formatter.formatDate(rateDate, 'dayMonthYear'),
-          })
-        : undefined,
+    staleRatesNote: formatStaleRatesNote(
+      convertedUnit?.rateDate,
+      today,
+      formatter,
+    ),
     submitPrice,
   };
 }

@@ -1,3 +1,4 @@
+import type { Calculation } from '../domain/calculation/Calculation';
 import type { Language } from '../domain/Language';
 import type { Profile } from '../domain/profile/Profile';
 import type { AppData } from '../storage/AppData';
@@ -20,4 +21,15 @@ export function requireProfile({ profile }: Pick<AppData, 'profile'>): Profile {
     throw new Error('profile is null: onboarding must finish first');
   }
   return profile;
+}
+
+export function requireCalculation(
+  { calculations }: Pick<AppData, 'calculations'>,
+  calculationId: string,
+): Calculation {
+  const calculation = calculations.find(({ id }) => id === calculationId);
+  if (!calculation) {
+    throw new Error(`No calculation has the id "${calculationId}"`);
+  }
+  return calculation;
 }

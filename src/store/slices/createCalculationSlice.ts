@@ -5,7 +5,7 @@ import {
 import type { Calculation } from '../../domain/calculation/Calculation';
 import type { Preferences } from '../../domain/Preferences';
 import { convertMoney } from '../../domain/rates/convertMoney';
-import { requireProfile } from '../AppState';
+import { requireCalculation, requireProfile } from '../AppState';
 import {
   prepareCalculation,
   type CalculationInput,
@@ -30,17 +30,6 @@ function addRecentCurrency(
   };
 }
 
-function requireCalculation(
-  calculations: Calculation[],
-  calculationId: string,
-): Calculation {
-  const calculation = calculations.find(({ id }) => id === calculationId);
-  if (!calculation) {
-    throw new Error(`No calculation has the id "${calculationId}"`);
-  }
-  return calculation;
-}
-
 function replaceCalculation(
   calculations: Calculation[],
   replacement: Calculation,
@@ -58,10 +47,10 @@ export function createCalculationSlice({
     calculationId: string,
     applyEdit: (calculation: Calculation) => Calculation,
   ): Promise<void> {
-    return persistence.updateData(({ calculations }) => ({
+    return persistence.updateData(data => ({
       calculations: replaceCalculation(
-        calculations,
-        applyEdit(requireCalculation(calculations, calculationId)),
+        data.calculations,
+        applyEdit(requireCalculation(data, calculationId)),
       ),
     }));
   }
@@ -117,10 +106,7 @@ export function createCalculationSlice({
 
     replacePhrase(calculationId: string): Promise<void> {
       return persistence.updateData(data => {
-        const calculation = requireCalculation(
-          data.calculations,
-          calculationId,
-        );
+        const calculation = requireCalculation(data, calculationId);
         const { phraseId, progress } = selectNextPhrase(
           calculation.minutes,
           markPhraseShown(data.progress, calculation.phraseId),
