@@ -16,7 +16,7 @@
     <div id="root"></div>
     <div id="system-bars" aria-hidden="true">9:41</div>
     <div id="frame" hidden>
-      <iframe title="Hourtag"></iframe>
+      <div id="phone"><iframe title="Hourtag"></iframe></div>
       <aside id="controls" aria-label="Preview controls"></aside>
     </div>
     <script type="module" src="./index.ts"></script>

@@ -31,7 +31,6 @@ async function openPreview(): Promise<void> {
 openPreview().catch(error => {
   const messageElement = document.createElement('pre');
   messageElement.id = 'startup-error';
-  messageElement.textContent = String(error);
+  messageElement.textContent = error.stack ?? String(error);
   document.body.replaceChildren(messageElement);
-  throw error;
 });

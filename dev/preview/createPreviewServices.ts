@@ -8,13 +8,6 @@ import type { PreviewSettings } from './previewSettings';
 
 export type PreviewServices = Awaited<ReturnType<typeof createPreviewServices>>;
 
-declare global {
-  interface Window {
-    /** The running app's stand-ins, for browser tests and the console. */
-    fakes: PreviewServices;
-  }
-}
-
 export async function createPreviewServices(settings: PreviewSettings) {
   const now = new Date(settings.time ?? Date.now());
   const clock = createFakeClock(now, { isRunning: true });

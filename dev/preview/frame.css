@@ -8,12 +8,18 @@
   --phone-height: min(844px, 100vh - 48px);
 }
 
-#frame iframe {
-  flex: none;
+#phone {
+  padding: 10px;
+  border-radius: 54px;
+  background: #0e1b22;
+  box-shadow: 0 24px 60px rgb(6 41 44 / 25%);
+}
+
+#phone iframe {
+  display: block;
   width: 390px;
   height: var(--phone-height);
-  border: 10px solid #0e1b22;
-  border-radius: 54px;
+  border: 0;
   background: #06292c;
-  box-shadow: 0 24px 60px rgb(6 41 44 / 25%);
+  clip-path: inset(0 round 44px);
 }

@@ -1,7 +1,7 @@
 // Usage: npm run screenshots -- [--states regex] [--languages en,ar] [--themes light,dark]
 //                               [--widths 320,390,430] [--output directory]
 import path from 'node:path';
-import { type BrowserContext, chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import {
   CONTEXT_OPTIONS,
   getLaunchOptions,
@@ -18,31 +18,29 @@ import {
 import { parseScreenshotOptions } from './parseScreenshotOptions';
 import { type Screenshot, writeContactSheets } from './writeContactSheets';
 
-/** A state whose steps fail is captured where it stopped, and sets the exit code. */
+function reportProblem(problem: unknown): void {
+  console.error(`  ${problem}`);
+  process.exitCode = 1;
+}
+
+/** A state whose steps fail is captured where it stopped. */
 async function captureState(
-  context: BrowserContext,
+  page: Page,
   state: ScreenState,
   variant: Variant,
   outputDirectory: string,
 ): Promise<Screenshot> {
-  const page = await context.newPage();
-  const problems = collectConsoleProblems(page);
-  await openScreenState(page, state, variant).catch(error =>
-    problems.add(String(error)),
-  );
-
   const filePath = path.join(
     outputDirectory,
     `${state.name}.${formatVariant(variant)}.png`,
   );
-  await page.screenshot({ path: filePath });
-  await page.close();
-
   console.log(filePath);
-  for (const problem of problems) {
-    console.error(`  ${problem}`);
-    process.exitCode = 1;
-  }
+
+  const consoleProblems = await collectConsoleProblems(page, () =>
+    openScreenState(page, state, variant).catch(reportProblem),
+  );
+  consoleProblems.forEach(reportProblem);
+  await page.screenshot({ path: filePath });
   return { filePath, stateName: state.name, variant };
 }
 
@@ -57,7 +55,7 @@ async function captureScreenshots(): Promise<void> {
 
   const server = await servePreviewBuild('development');
   const browser = await chromium.launch(getLaunchOptions());
-  const context = await browser.newContext({
+  const page = await browser.newPage({
     ...CONTEXT_OPTIONS,
     baseURL: server.url,
     deviceScaleFactor: 2,
@@ -66,7 +64,7 @@ async function captureScreenshots(): Promise<void> {
   for (const state of states) {
     for (const variant of variants) {
       screenshots.push(
-        await captureState(context, state, variant, outputDirectory),
+        await captureState(page, state, variant, outputDirectory),
       );
     }
   }

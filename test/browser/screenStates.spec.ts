@@ -3,7 +3,7 @@ import { findAccessibilityProblems } from './support/findAccessibilityProblems';
 import { findLayoutProblems } from './support/findLayoutProblems';
 import { listScreenStates } from './support/listScreenStates';
 import { openScreenState } from './support/openScreenState';
-import { test } from './support/test';
+import { sharedPageTest as test } from './support/test';
 import { formatVariant, type Variant } from './support/Variant';
 
 // The longest words, right-to-left text and the system font each get the narrowest phone.

@@ -16,7 +16,10 @@ export interface ScreenState {
   name: string;
   /** The fixture is `onboarded` unless set here. */
   parameters?: PreviewParameters;
-  /** Leads from the first screen to the state, and ends by waiting for something that it shows. */
+  /**
+   * Leads from the first screen to the state, and ends by waiting for something that it shows.
+   * States share a page, so it must add no route, init script or fake clock.
+   */
   runSteps?(context: StepContext): Promise<unknown>;
   /** Text that may end in an ellipsis or be cut off by design, such as a long product name. */
   allowedTruncation?: RegExp;

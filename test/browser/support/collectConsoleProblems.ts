@@ -1,17 +1,31 @@
-import type { Page } from '@playwright/test';
+import type { ConsoleMessage, Page } from '@playwright/test';
 import { isAllowedWarning } from '../../support/isAllowedWarning';
 
-/** Returns a set that gains each uncaught error and unexpected console warning or error of `page`. */
-export function collectConsoleProblems(page: Page): Set<string> {
+/** Returns the uncaught errors and unexpected console output of `page` during `runAction`. */
+export async function collectConsoleProblems(
+  page: Page,
+  runAction: () => Promise<void>,
+): Promise<string[]> {
   const problems = new Set<string>();
-  page.on('pageerror', error => problems.add(error.stack ?? error.message));
-  page.on('console', message => {
+
+  function recordError(error: Error): void {
+    problems.add(error.stack ?? error.message);
+  }
+
+  function recordMessage(message: ConsoleMessage): void {
     if (
       ['warning', 'error'].includes(message.type()) &&
       !isAllowedWarning(message.text())
     ) {
       problems.add(message.text());
     }
-  });
-  return problems;
+  }
+
+  page.on('pageerror', recordError).on('console', recordMessage);
+  try {
+    await runAction();
+  } finally {
+    page.off('pageerror', recordError).off('console', recordMessage);
+  }
+  return [...problems];
 }

@@ -11,6 +11,8 @@ export async function openScreenState(
   variant: Variant,
 ): Promise<void> {
   const language = state.parameters?.language ?? variant.language;
+  // States share a page, so the previous one's pointer could hover over a control.
+  await page.mouse.move(0, 0);
   await openPreview(page, state.parameters, variant);
   await state.runSteps?.({ page, t: createI18n(language).t, language });
   await waitUntilStable(page);

@@ -1,0 +1,10 @@
+import type { StepContext } from './ScreenState';
+
+export async function openTab(
+  { page, t }: Pick<StepContext, 'page' | 't'>,
+  tab: 'history' | 'stats',
+): Promise<void> {
+  const name = t(`tabs.${tab}`);
+  await page.getByRole('tab', { name }).click();
+  await page.getByRole('heading', { name, exact: true }).waitFor();
+}
