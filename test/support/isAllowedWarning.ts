@@ -23,6 +23,12 @@ const ALLOWED_WARNINGS = [
     pattern: /\[Reanimated\] Reduced motion setting is enabled/,
     reason: 'Tests turn reduced motion on, so that animations end at once.',
   },
+  {
+    pattern:
+      /No available adapters|Failed to create (default WebGPU device|WebGPU Context Provider)/,
+    reason:
+      'LiteRT.js always probes for WebGPU, which headless Chromium lacks.',
+  },
 ];
 
 export function isAllowedWarning(message: string): boolean {
