@@ -104,6 +104,21 @@ export function createCalculationSlice({
       );
     },
 
+    /** Undoes a decision, given the entry as it was before. */
+    restoreDecision({
+      id,
+      decision,
+      decidedAt,
+      deferredUntil,
+    }: Calculation): Promise<void> {
+      return editCalculation(id, calculation => ({
+        ...calculation,
+        decision,
+        decidedAt,
+        deferredUntil,
+      }));
+    },
+
     replacePhrase(calculationId: string): Promise<void> {
       return persistence.updateData(data => {
         const calculation = requireCalculation(data, calculationId);

@@ -46,6 +46,10 @@ export function createGoalSlice({
       return editGoal(() => ({ completedAt: getTimestamp() }));
     },
 
+    reopenGoal(): Promise<void> {
+      return editGoal(() => ({ completedAt: undefined }));
+    },
+
     removeGoal(): Promise<void> {
       return persistence.updateData(() => ({ savingsGoal: null }));
     },
