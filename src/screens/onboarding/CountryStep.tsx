@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useCountryOptions } from '../../components/useCountryOptions';
+import { findCountry } from '../../data/countries';
+import { useAppActions, useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../../ui/Button';
+import { PickerList } from '../../ui/PickerList';
+import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { Stack } from '../../ui/Stack';
+import { SCREEN_GUTTER, SPACING } from '../../ui/tokens';
+import { StepHeader } from './StepHeader';
+import { StepTitle } from './StepTitle';
+
+export function CountryStep({ onContinue }: { onContinue: () => void }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const { setDraftLocale } = useAppActions();
+  const selectedCountry = useAppStore(state => state.draftLocale.country);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const [query, setQuery] = useState('');
+  // Follows the selection only when the query changes, so that a pressed row does not move.
+  const [pinnedCountry, setPinnedCountry] = useState(selectedCountry);
+  const options = useCountryOptions(query, [
+    device.getCountryCode(),
+    pinnedCountry,
+  ]);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    setPinnedCountry(selectedCountry);
+  }
+
+  function selectCountry(country: string) {
+    setDraftLocale({ country });
+    Keyboard.dismiss();
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StepHeader />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          isDisabled={!findCountry(selectedCountry)}
+          onPress={onContinue}
+        />
+      }
+    >
+      <Stack gap="lg" style={styles.search}>
+        {!isKeyboardVisible && (
+          <StepTitle
+            title={t('onboarding.country.title')}
+            message={t('onboarding.country.message')}
+          />
+        )}
+        <SearchField
+          label={t('settings.country.search')}
+          clearLabel={t('common.clearSearch')}
+          value={query}
+          onChangeText={changeQuery}
+        />
+      </Stack>
+      {/* The key resets the scroll position, so that the best match is visible. */}
+      <PickerList
+        key={query}
+        options={options}
+        selectedValue={selectedCountry}
+        onSelect={selectCountry}
+        emptyMessage={t('settings.country.empty')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -1,0 +1,47 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Keyboard } from 'react-native';
+import { ContractStep } from './ContractStep';
+import { CountryStep } from './CountryStep';
+import { LanguageStep } from './LanguageStep';
+import { PayStep } from './PayStep';
+import type { StepParamList } from './steps';
+import { useOnboardingDraft } from './useOnboardingDraft';
+
+const StepStack = createNativeStackNavigator<StepParamList>();
+
+/** The steps are a native stack, for the system's back button and gesture. The draft outlives each step. */
+export function OnboardingScreen() {
+  const draft = useOnboardingDraft();
+
+  return (
+    <StepStack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenListeners={{ blur: () => Keyboard.dismiss() }}
+    >
+      <StepStack.Screen name="Language">
+        {({ navigation }) => (
+          <LanguageStep onContinue={() => navigation.navigate('Country')} />
+        )}
+      </StepStack.Screen>
+      <StepStack.Screen name="Country">
+        {({ navigation }) => (
+          <CountryStep onContinue={() => navigation.navigate('Contract')} />
+        )}
+      </StepStack.Screen>
+      <StepStack.Screen name="Contract">
+        {({ navigation }) => (
+          <ContractStep
+            draft={draft}
+            onContinue={() => {
+              draft.preparePayStep();
+              navigation.navigate('Pay');
+            }}
+          />
+        )}
+      </StepStack.Screen>
+      <StepStack.Screen name="Pay">
+        {() => <PayStep draft={draft} />}
+      </StepStack.Screen>
+    </StepStack.Navigator>
+  );
+}
