@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { PayField } from '../../components/PayField';
+import { calculateHourlyRate } from '../../domain/profile/calculateHourlyRate';
+import { Button } from '../../ui/Button';
+import { RatePreview } from './RatePreview';
+import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
+
+export function PayForm({ onSaved }: ProfileEditorProps) {
+  const { t } = useTranslation();
+  const { profile, control, preview, submitForm } = useProfileEditor(
+    onSaved,
+    'payAmount',
+  );
+  return (
+    <>
+      <PayField control={control} currency={profile.currency} />
+      <RatePreview
+        label={t('settings.hourlyRate')}
+        hourlyRate={preview && calculateHourlyRate(preview)}
+        currency={profile.currency}
+      />
+      <Button label={t('common.save')} onPress={submitForm} />
+    </>
+  );
+}

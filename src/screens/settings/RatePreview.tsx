@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { useFormatter } from '../../i18n/useFormatter';
+import { FittedText } from '../../ui/FittedText';
+import { HeroCard } from '../../ui/HeroCard';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { RADII, SPACING } from '../../ui/tokens';
+
+interface RatePreviewProps {
+  label: string;
+  /** Absent while the form is invalid. The card stays, so that the sheet keeps its height. */
+  hourlyRate: number | undefined;
+  currency: string;
+}
+
+export function RatePreview({ label, hourlyRate, currency }: RatePreviewProps) {
+  const { formatMoney } = useFormatter();
+  return (
+    <HeroCard accessible style={styles.card}>
+      <Row justify="between">
+        <Text variant="caption" color="onHeroSecondary" style={styles.label}>
+          {label}
+        </Text>
+        <FittedText color="heroAccent" align="end" style={styles.rate}>
+          {hourlyRate ? formatMoney(hourlyRate, currency) : '–'}
+        </FittedText>
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  label: { flex: 1 },
+  rate: { maxWidth: '60%' },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { HoursField } from '../../components/HoursField';
+import { findCountry } from '../../data/countries';
+import { calculateHourlyRate } from '../../domain/profile/calculateHourlyRate';
+import { getDefaultWeeklyHours } from '../../domain/profile/getDefaultWeeklyHours';
+import { Button } from '../../ui/Button';
+import { RatePreview } from './RatePreview';
+import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
+
+export function WeeklyHoursForm({ onSaved }: ProfileEditorProps) {
+  const { t } = useTranslation();
+  const { profile, control, preview, submitForm } = useProfileEditor(
+    onSaved,
+    'weeklyHours',
+  );
+  return (
+    <>
+      <HoursField
+        control={control}
+        name="weeklyHours"
+        defaultHours={getDefaultWeeklyHours(
+          profile.contractType,
+          findCountry(profile.country),
+        )}
+      />
+      <RatePreview
+        label={t('settings.hourlyRate')}
+        hourlyRate={preview && calculateHourlyRate(preview)}
+        currency={profile.currency}
+      />
+      <Button label={t('common.save')} onPress={submitForm} />
+    </>
+  );
+}
