@@ -2,13 +2,13 @@ import { Children, isValidElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from './tokens';
 
-/** Just under 100, so that pixel rounding never wraps the last control. */
-const ROW_WIDTH_PERCENT = 99.5;
+/** The share of the row that is split equally. The remainder lets a longer label stay in line. */
+const EQUAL_WIDTH_PERCENT = 80;
 
 /** Controls of equal width. One with a long label takes more, or moves to a line of its own. */
 export function ButtonRow({ children, style, ...props }: ViewProps) {
   const controls = Children.toArray(children).filter(isValidElement);
-  const minWidth = `${ROW_WIDTH_PERCENT / controls.length}%` as const;
+  const minWidth = `${EQUAL_WIDTH_PERCENT / controls.length}%` as const;
 
   return (
     <View {...props} style={[styles.row, style]}>
