@@ -1,27 +1,17 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useAppActions } from './useAppStore';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';
-
-/** The next return to the foreground asks the store again and repeats the write. */
-function ignoreWriteFailure(): void {}
 
 /** Keeps the stored entitlement equal to the store's. */
 export function useEntitlementSync(): void {
   const { billing } = useServices();
   const { saveEntitlement, verifyEntitlement } = useAppActions();
 
-  useForegroundEffect(
-    useCallback(() => {
-      verifyEntitlement().catch(ignoreWriteFailure);
-    }, [verifyEntitlement]),
-  );
+  useForegroundEffect(verifyEntitlement);
 
   useEffect(
-    () =>
-      billing.subscribeToEntitlement(entitlement =>
-        saveEntitlement(entitlement).catch(ignoreWriteFailure),
-      ),
+    () => billing.subscribeToEntitlement(saveEntitlement),
     [billing, saveEntitlement],
   );
 }

@@ -6,17 +6,23 @@ import type {
 import type { SliceContext } from '../SliceContext';
 
 export function createPremiumSlice({
+  store,
   persistence,
   services: { billing, clock },
 }: SliceContext) {
   let entitlementRevision = 0;
 
-  function saveEntitlement(entitlement: StoreEntitlement): Promise<void> {
+  /**
+   * Never rejects. After a failed write the entitlement applies in memory, because the user has
+   * already paid; the next verification repeats the write.
+   */
+  function saveEntitlement(storeEntitlement: StoreEntitlement): Promise<void> {
     entitlementRevision += 1;
     const verifiedAt = clock.getCurrentTime().toISOString();
-    return persistence.updateData(() => ({
-      entitlement: { ...entitlement, verifiedAt },
-    }));
+    const entitlement = { ...storeEntitlement, verifiedAt };
+    return persistence
+      .updateData(() => ({ entitlement }))
+      .catch(() => store.setState({ entitlement }));
   }
 
   async function applyOutcome<Outcome extends RestoreOutcome>(
