@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { appConfig } from '../../config/appConfig';
+import {
+  useBillingRequest,
+  type BillingOutcomeType,
+} from '../../hooks/useBillingRequest';
+import { useRootNavigation, type PaywallReason } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { SPACING } from '../../ui/tokens';
+import { BenefitList } from './BenefitList';
+import { BuyButton } from './BuyButton';
+import { LegalLinks } from './LegalLinks';
+import { OutcomeNotice } from './OutcomeNotice';
+import { PaywallHero } from './PaywallHero';
+import { PlanSelector } from './PlanSelector';
+import { useStoreProducts, type Plan } from './useStoreProducts';
+
+/** In a shorter window the plans precede the benefits, so both prices show without scrolling. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
+export function PremiumOffer({ reason }: { reason: PaywallReason }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const { productsState, loadProducts } = useStoreProducts();
+  const [plan, setPlan] = useState<Plan>('lifetime');
+  const [outcomeType, setOutcomeType] = useState<BillingOutcomeType>();
+  const { activeRequest, requestPurchase, requestRestore } =
+    useBillingRequest(setOutcomeType);
+
+  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isPaymentPending = outcomeType === 'pending';
+  // Buying the other plan during a pending payment would charge twice.
+  const isPurchaseBlocked = activeRequest !== undefined || isPaymentPending;
+
+  const footer = (
+    <>
+      {outcomeType && !activeRequest && (
+        <OutcomeNotice outcomeType={outcomeType} />
+      )}
+      {productsState.status === 'failed' ? (
+        <Button label={t('common.retry')} onPress={loadProducts} />
+      ) : (
+        <BuyButton
+          productsState={productsState}
+          plan={plan}
+          isPurchasing={activeRequest === 'buy'}
+          isPaymentPending={isPaymentPending}
+          isDisabled={isPurchaseBlocked}
+          onPress={() => requestPurchase(appConfig.productIds[plan])}
+        />
+      )}
+      <Row canWrap gap="none" style={styles.secondaryActions}>
+        <Button
+          variant="text"
+          isCompact
+          label={t('premium.restore')}
+          isLoading={activeRequest === 'restore'}
+          isDisabled={activeRequest === 'buy'}
+          onPress={requestRestore}
+        />
+        {reason === 'scanLimit' && (
+          <Button
+            variant="text"
+            isCompact
+            label={t('premium.enterPrice')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+          />
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <PaywallHero reason={reason} onClose={() => navigation.goBack()} />
+      {isTallWindow && <BenefitList />}
+      <PlanSelector
+        productsState={productsState}
+        selectedPlan={plan}
+        isLocked={isPurchaseBlocked}
+        onSelect={setPlan}
+      />
+      {!isTallWindow && <BenefitList />}
+      <LegalLinks />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryActions: {
+    justifyContent: 'space-around',
+    marginVertical: -SPACING.xs,
+  },
+});
