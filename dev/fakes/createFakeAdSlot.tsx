@@ -2,25 +2,29 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { AdSlot, AdSlotProps } from '../../src/services/ads/AdSlot';
 import { useForegroundValue } from './useForegroundValue';
 
-export const AD_OUTCOMES = ['banner', 'noFill'] as const;
+function TestBanner({ placement, style }: AdSlotProps) {
+  return (
+    <View style={[styles.banner, style]} testID={`ad-banner-${placement}`}>
+      <Text style={styles.label}>Test ad</Text>
+    </View>
+  );
+}
 
-type FakeAdSlot = AdSlot & { outcome: (typeof AD_OUTCOMES)[number] };
+export const TEST_AD_SLOTS = { banner: TestBanner, noFill: () => null };
 
-export function createFakeAdSlot(): FakeAdSlot {
-  function TestBanner({ placement }: AdSlotProps) {
-    const outcome = useForegroundValue(() => adSlot.outcome);
-    if (outcome === 'noFill') {
-      return null;
-    }
-    return (
-      <View style={styles.banner} testID={`ad-banner-${placement}`}>
-        <Text style={styles.label}>Test ad</Text>
-      </View>
-    );
+/** Returns a slot that renders the entry of `slots` named by its mutable `outcome`. */
+export function createFakeAdSlot<Outcome extends string>(
+  slots: Record<Outcome, AdSlot>,
+  initialOutcome: NoInfer<Outcome>,
+) {
+  function FakeAdSlot(props: AdSlotProps) {
+    const SelectedSlot: AdSlot =
+      slots[useForegroundValue(() => adSlot.outcome)];
+    return <SelectedSlot {...props} />;
   }
 
-  const adSlot: FakeAdSlot = Object.assign(TestBanner, {
-    outcome: AD_OUTCOMES[0],
+  const adSlot: AdSlot & { outcome: Outcome } = Object.assign(FakeAdSlot, {
+    outcome: initialOutcome,
   });
   return adSlot;
 }

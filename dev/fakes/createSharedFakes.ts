@@ -1,6 +1,6 @@
 import type { Entitlement } from '../../src/domain/premium/Entitlement';
 import type { Clock } from '../../src/services/clock/Clock';
-import { createFakeAdSlot } from './createFakeAdSlot';
+import { createFakeAdSlot, TEST_AD_SLOTS } from './createFakeAdSlot';
 import { createFakeBilling } from './createFakeBilling';
 import { createFakeCrashSink } from './createFakeCrashSink';
 import { createFakeDevice } from './createFakeDevice';
@@ -13,7 +13,7 @@ import { createFakeSplashScreen } from './createFakeSplashScreen';
 /** The stand-ins that are the same in the preview and in Jest. The store owns `entitlement`. */
 export function createSharedFakes(clock: Clock, entitlement?: Entitlement) {
   return {
-    AdSlot: createFakeAdSlot(),
+    AdSlot: createFakeAdSlot(TEST_AD_SLOTS, 'banner'),
     billing: createFakeBilling(entitlement),
     crashSink: createFakeCrashSink(),
     device: createFakeDevice(),

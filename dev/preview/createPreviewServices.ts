@@ -1,9 +1,11 @@
 import { loadAppData } from '../../src/storage/loadAppData';
 import { createPreviewCamera } from '../camera/createPreviewCamera';
+import { createFakeAdSlot } from '../fakes/createFakeAdSlot';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { createSharedFakes } from '../fakes/createSharedFakes';
 import { createPreviewRecognizer } from '../recognizer/createPreviewRecognizer';
 import { createPreviewStorage } from './createPreviewStorage';
+import { PREVIEW_AD_SLOTS } from './previewAdSlots';
 import type { PreviewSettings } from './previewSettings';
 
 export type PreviewServices = Awaited<ReturnType<typeof createPreviewServices>>;
@@ -31,6 +33,7 @@ export async function createPreviewServices(settings: PreviewSettings) {
 
   return {
     ...fakes,
+    AdSlot: createFakeAdSlot(PREVIEW_AD_SLOTS, settings.ads),
     camera,
     clock,
     recognizer: createPreviewRecognizer(),

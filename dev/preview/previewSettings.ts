@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../src/domain/Language';
 import { CAMERA_OUTCOMES, CAMERA_SOURCES } from '../camera/CameraSettings';
-import { AD_OUTCOMES } from '../fakes/createFakeAdSlot';
 import {
   PURCHASE_OUTCOMES,
   STORE_CONNECTIONS,
@@ -12,6 +11,7 @@ import { SHARING_OUTCOMES } from '../fakes/createFakeSharing';
 import { STORAGE_OUTCOMES } from '../fakes/createFallibleStorage';
 import { FIXTURES } from '../fixtures/fixtures';
 import { RECOGNIZER_OUTCOMES } from '../recognizer/createPreviewRecognizer';
+import { AD_OUTCOMES } from './previewAdSlots';
 
 const FIXTURE_NAMES = Object.keys(FIXTURES) as (keyof typeof FIXTURES)[];
 
@@ -31,7 +31,7 @@ export const previewSettingsSchema = z.object({
   rates: z.enum(RATES_OUTCOMES).default('success'),
   store: z.enum(STORE_CONNECTIONS).default('online'),
   purchase: z.enum(PURCHASE_OUTCOMES).default('purchased'),
-  ads: z.enum(AD_OUTCOMES).default('banner'),
+  ads: z.enum(AD_OUTCOMES).default('houseAd'),
   storage: z.enum(STORAGE_OUTCOMES).default('success'),
   crashUpload: z.enum(CRASH_UPLOAD_OUTCOMES).default('success'),
   sharing: z.enum(SHARING_OUTCOMES).default('success'),

@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface AdSlotProps {
   placement: 'home' | 'history';
+  /** Applies to the banner itself, so that its margins collapse with it. */
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders a banner, or nothing when no ad fills. */
