@@ -1,7 +1,12 @@
+import { toLocalDate } from '../../domain/dates/LocalDate';
 import { INITIAL_APP_DATA } from '../../storage/AppData';
 import type { SliceContext } from '../SliceContext';
 
-export function createStorageSlice({ store, persistence }: SliceContext) {
+export function createStorageSlice({
+  store,
+  persistence,
+  services: { clock },
+}: SliceContext) {
   return {
     hydrate: persistence.hydrate,
 
@@ -9,14 +14,15 @@ export function createStorageSlice({ store, persistence }: SliceContext) {
       store.setState({ hasDamagedData: false });
     },
 
-    /** Keeps only the purchase, the crash-reporting choice and the daily scan count. */
+    /** Keeps only the purchase, the crash-reporting choice and today's scan count. */
     deleteAllData(): Promise<void> {
+      const today = toLocalDate(clock.getCurrentTime());
       return persistence.replaceData(
         ({ entitlement, isCrashReportingEnabled, scanCounter }) => ({
           ...INITIAL_APP_DATA,
           entitlement,
           isCrashReportingEnabled,
-          scanCounter,
+          scanCounter: scanCounter?.date === today ? scanCounter : null,
         }),
       );
     },
