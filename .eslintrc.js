@@ -96,11 +96,20 @@ const REACT_IMPORTS = {
   message: 'Domain rules do not depend on React or React Native.',
 };
 
+const MOMENT_LOCALE_IMPORTS = {
+  group: ['moment/locale/*', 'moment/min/*'],
+  message:
+    'Importing a locale makes it global, which changes the digits of stored dates.',
+};
+
 function restrictImports(...patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { paths: ICON_BARREL_PATHS, patterns },
+      {
+        paths: ICON_BARREL_PATHS,
+        patterns: [MOMENT_LOCALE_IMPORTS, ...patterns],
+      },
     ],
   };
 }

@@ -58,7 +58,6 @@ async function captureScreenshots(): Promise<void> {
   const page = await browser.newPage({
     ...CONTEXT_OPTIONS,
     baseURL: server.url,
-    deviceScaleFactor: 2,
   });
   const screenshots: Screenshot[] = [];
   for (const state of states) {
