@@ -6,6 +6,7 @@ import { PreviewControls } from './controls/PreviewControls';
 import { applyOutcomes } from './preview/applyOutcomes';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { readPreviewSettings } from './preview/previewSettings';
+import { suppressClickAfterDrag } from './preview/suppressClickAfterDrag';
 
 /** The counterpart of the phone's `index.js`: runs the app on stand-ins. */
 export async function startApp(): Promise<void> {
@@ -13,6 +14,7 @@ export async function startApp(): Promise<void> {
   const services = await createPreviewServices(settings);
   applyOutcomes(services, settings);
   window.fakes = services;
+  suppressClickAfterDrag();
 
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
