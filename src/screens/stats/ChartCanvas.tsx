@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useTheme } from '../../ui/useTheme';
+
+/** An SVG of the full width whose x axis follows the reading direction. It must contain no text. */
+export function ChartCanvas({
+  height,
+  children,
+}: {
+  height: number;
+  children: ReactNode;
+}) {
+  const { direction } = useTheme();
+  return (
+    <View
+      aria-hidden
+      style={[styles.canvas, direction === 'rtl' && styles.mirrored]}
+    >
+      <Svg width="100%" height={height}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { pointerEvents: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

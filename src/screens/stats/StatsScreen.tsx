@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyTabScreen } from '../../components/EmptyTabScreen';
+import { findCountry } from '../../data/countries';
+import type { Calculation } from '../../domain/calculation/Calculation';
+import { calculateStats } from '../../domain/stats/calculateStats';
+import { useIsPremium, useProfile } from '../../hooks/useAppStore';
+import { useFocusedCalculations } from '../../hooks/useFocusedCalculations';
+import { useToday } from '../../hooks/useToday';
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../../ui/TabHeader';
+import { CategoryChartCard } from './CategoryChartCard';
+import { DecisionSplitCard } from './DecisionSplitCard';
+import { EntryAverageChart } from './EntryAverageChart';
+import { LockedChartsCard } from './LockedChartsCard';
+import { SpendingCards } from './SpendingCards';
+import { TimeKeptCard } from './TimeKeptCard';
+import { WeeklyTotalChart } from './WeeklyTotalChart';
+
+const MONDAY = 1;
+
+const StatsContent = memo(function StatsContent({
+  calculations,
+}: {
+  calculations: Calculation[];
+}) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { country } = useProfile();
+  const isPremium = useIsPremium();
+  const stats = calculateStats(
+    calculations,
+    today,
+    findCountry(country)?.firstWeekday ?? MONDAY,
+  );
+
+  return (
+    <Screen
+      hasTabBar
+      header={
+        <TabHeader title={t('tabs.stats')} subtitle={t('stats.subtitle')} />
+      }
+    >
+      <SpendingCards stats={stats} />
+      {isPremium && <WeeklyTotalChart stats={stats} />}
+      <TimeKeptCard calculations={calculations} />
+      {isPremium ? (
+        <>
+          <CategoryChartCard calculations={calculations} />
+          <EntryAverageChart stats={stats} />
+        </>
+      ) : (
+        <LockedChartsCard />
+      )}
+      <DecisionSplitCard stats={stats} />
+    </Screen>
+  );
+});
+
+export function StatsScreen() {
+  const calculations = useFocusedCalculations();
+  return calculations.length === 0 ? (
+    <EmptyTabScreen tab="stats" illustration="bar_chart" />
+  ) : (
+    <StatsContent calculations={calculations} />
+  );
+}

@@ -1,0 +1,123 @@
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Line } from 'react-native-svg';
+import type { WeekTotal } from '../../domain/stats/calculateStats';
+import { useFormatter } from '../../i18n/useFormatter';
+import { Card } from '../../ui/Card';
+import { PressableScale } from '../../ui/PressableScale';
+import { Row } from '../../ui/Row';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { useTheme } from '../../ui/useTheme';
+import { ChartCanvas } from './ChartCanvas';
+import { ChartTooltip, TOOLTIP_HEIGHT } from './ChartTooltip';
+import {
+  createChartLayout,
+  type ChartLayout,
+  type ChartPoint,
+  type WeekMetric,
+} from './createChartLayout';
+import { formatWeekRange } from './formatWeekRange';
+import { ValueAxis } from './ValueAxis';
+
+export interface SeriesProps {
+  layout: ChartLayout;
+  selectedPoint?: ChartPoint;
+}
+
+interface WeekChartProps {
+  title: string;
+  weeks: WeekTotal[];
+  metric: WeekMetric;
+  series: ComponentType<SeriesProps>;
+  /** The chart's content in words. */
+  summary: string;
+  /** Shown between the title and the plot. */
+  children?: ReactNode;
+}
+
+/** A card that plots one value a week. A touch on a week's column shows its dates and value. */
+export function WeekChart({
+  title,
+  weeks,
+  metric,
+  series: Series,
+  summary,
+  children,
+}: WeekChartProps) {
+  const formatter = useFormatter();
+  const { t, formatDate, formatHours } = formatter;
+  const { colors } = useTheme();
+  const [selectedIndex, setSelectedIndex] = useState(weeks.length - 1);
+  const layout = createChartLayout(weeks, metric);
+  const selectedPoint = layout.points[selectedIndex];
+  const labelledWeeks = weeks.filter((_, index) =>
+    [0, weeks.length / 2, weeks.length - 1].includes(index),
+  );
+
+  return (
+    <Card gap="sm">
+      <SectionHeader
+        title={title}
+        detail={selectedPoint && formatWeekRange(selectedPoint.week, formatter)}
+      />
+      {children}
+      <Row gap="sm" align="start" style={styles.plot}>
+        <ValueAxis layout={layout} />
+        <Stack flex={1} gap="none">
+          <ChartCanvas height={layout.height}>
+            {layout.ticks.map(({ y }) => (
+              <Line
+                key={y}
+                x1={0}
+                x2="100%"
+                y1={y}
+                y2={y}
+                stroke={colors.border}
+              />
+            ))}
+            <Series layout={layout} selectedPoint={selectedPoint} />
+          </ChartCanvas>
+          <Row aria-hidden gap="xs" justify="between">
+            {labelledWeeks.map(({ firstDate }) => (
+              <Text key={firstDate} variant="micro" color="textSecondary">
+                {formatDate(firstDate, 'dayMonth')}
+              </Text>
+            ))}
+          </Row>
+          {selectedPoint && <ChartTooltip point={selectedPoint} />}
+          <Row
+            role="radiogroup"
+            aria-label={title}
+            gap="none"
+            align="stretch"
+            style={StyleSheet.absoluteFill}
+          >
+            {layout.points.map(({ week, minutes }, index) => (
+              <PressableScale
+                key={week.firstDate}
+                role="radio"
+                aria-checked={index === selectedIndex}
+                aria-label={`${formatWeekRange(week, formatter)}: ${formatHours(minutes)}`}
+                hapticEffect="selection"
+                onPress={() => setSelectedIndex(index)}
+                style={styles.column}
+              />
+            ))}
+          </Row>
+        </Stack>
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        {layout.hasOutlier ? `${summary} ${t('stats.outlier')}` : summary}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The tooltip of the highest point reaches into this margin.
+  plot: { marginTop: TOOLTIP_HEIGHT - SPACING.xs },
+  column: { flex: 1 },
+});
