@@ -30,6 +30,10 @@ export function createFallibleStorage(
       throwIfOutcome('writeError');
       return storage.setMany(entries);
     },
+    async clear() {
+      throwIfOutcome('writeError');
+      return storage.clear();
+    },
     async removeMany(keys) {
       throwIfOutcome('writeError');
       return storage.removeMany(keys);

@@ -21,6 +21,9 @@ export function createMemoryStorage(
     async setMany(entries) {
       Object.assign(values, entries);
     },
+    async clear() {
+      Object.keys(values).forEach(key => delete values[key]);
+    },
     async removeMany(keys) {
       keys.forEach(key => delete values[key]);
     },

@@ -5,6 +5,7 @@ import {
   getCurrencySymbols,
 } from '../data/currencies';
 import { searchItems } from '../domain/search/searchItems';
+import { sortByName } from '../i18n/sortByName';
 import { useFormatter } from '../i18n/useFormatter';
 import type { PickerOption } from '../ui/PickerList';
 import { PickerSheet } from '../ui/PickerSheet';
@@ -52,7 +53,12 @@ export function CurrencyPicker({
   }
 
   const currencies = sheetProps.isOpen
-    ? [...new Set([...suggestedCurrencies, ...CURRENCY_CODES])]
+    ? [
+        ...new Set([
+          ...suggestedCurrencies,
+          ...sortByName(CURRENCY_CODES, language, getCurrencyName),
+        ]),
+      ]
     : [];
 
   return (

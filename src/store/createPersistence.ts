@@ -4,6 +4,7 @@ import type { AppData } from '../storage/AppData';
 import { loadAppData } from '../storage/loadAppData';
 import { replaceAppData } from '../storage/replaceAppData';
 import {
+  serializeAppData,
   serializeChanges,
   type StorageEntries,
 } from '../storage/serializeChanges';
@@ -24,7 +25,10 @@ export interface Persistence {
   ): Promise<Result>;
   /** A transaction without a result. */
   updateData(getChanges: (data: AppData) => Partial<AppData>): Promise<void>;
+  /** Replaces everything stored, atomically. */
   replaceData(getData: (data: AppData) => AppData): Promise<void>;
+  /** Replaces everything stored without a read, for storage that failed to load. */
+  resetData(data: AppData): Promise<void>;
 }
 
 export function createPersistence(
@@ -48,6 +52,11 @@ export function createPersistence(
     });
     pendingRepairEntries = {};
     store.setState(changes);
+  }
+
+  function replaceState(data: AppData): void {
+    pendingRepairEntries = {};
+    store.setState({ ...data, hasDamagedData: false, loadStatus: 'loaded' });
   }
 
   async function loadState(): Promise<void> {
@@ -83,15 +92,16 @@ export function createPersistence(
     updateData: getChanges =>
       runTransaction(data => saveChanges(getChanges(data))),
     replaceData: getData =>
-      enqueueTask(async () => {
-        const data = getData(store.getState());
+      runTransaction(async currentData => {
+        const data = getData(currentData);
         await replaceAppData(storage, data);
-        pendingRepairEntries = {};
-        store.setState({
-          ...data,
-          hasDamagedData: false,
-          loadStatus: 'loaded',
-        });
+        replaceState(data);
+      }),
+    resetData: data =>
+      enqueueTask(async () => {
+        await storage.clear();
+        await storage.setMany(serializeAppData(data));
+        replaceState(data);
       }),
   };
 }

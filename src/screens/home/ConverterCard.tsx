@@ -52,7 +52,7 @@ export function ConverterCard() {
   return (
     <HeroCard gap="md">
       <Row canWrap gap="xs" justify="between">
-        <Text variant="caption" color="onHeroSecondary">
+        <Text variant="caption" color="onHeroSecondary" style={styles.label}>
           {t('home.priceLabel')}
         </Text>
         <Row canWrap gap="sm">
@@ -125,6 +125,7 @@ export function ConverterCard() {
 }
 
 const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexBasis: 64 },
   convertButton: { flexGrow: 12 },
   scanButton: { flexGrow: 1 },
 });

@@ -57,6 +57,6 @@ export function EntryNameButton({ calculation }: { calculation: Calculation }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: '60%', maxWidth: '100%' },
+  button: { flexGrow: 20, flexBasis: 150, maxWidth: '100%' },
   name: { flexShrink: 1, minWidth: 0 },
 });

@@ -37,7 +37,7 @@ export function ResultCard({ calculation }: { calculation: Calculation }) {
       <Row canWrap gap="sm" justify="between">
         <EntryNameButton calculation={calculation} />
         <Stack gap="none" align="end" style={styles.price}>
-          <FittedText testID="result-price" color="onHero">
+          <FittedText testID="result-price" color="onHero" align="end">
             {formatMoney(price, currency)}
           </FittedText>
           {currency !== profileSnapshot.currency && (
@@ -77,5 +77,5 @@ export function ResultCard({ calculation }: { calculation: Calculation }) {
 }
 
 const styles = StyleSheet.create({
-  price: { maxWidth: '100%' },
+  price: { maxWidth: '100%', flexGrow: 1 },
 });

@@ -10,7 +10,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
-const ROW_LABEL_WIDTH = 50;
+const ROW_LABEL_WIDTH = 62;
 const CELL_HEIGHTS = { hour: 24, workday: 18, week: 18, month: 9, decade: 14 };
 
 export function WorkTimeGrid({

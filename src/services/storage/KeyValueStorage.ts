@@ -4,4 +4,5 @@ export interface KeyValueStorage {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
 }
