@@ -14,10 +14,7 @@ export function PreviewControls({ services }: { services: PreviewServices }) {
       <DataControls />
       <ClockControls clock={services.clock} />
       <OutcomeControls services={services} />
-      <fieldset>
-        <legend>Camera</legend>
-        <CameraControls camera={services.camera} />
-      </fieldset>
+      <CameraControls camera={services.camera} />
     </>
   );
 }

@@ -9,6 +9,7 @@
 }
 
 #phone {
+  position: relative;
   padding: 10px;
   border-radius: 54px;
   background: #0e1b22;
@@ -22,4 +23,14 @@
   border: 0;
   background: #06292c;
   clip-path: inset(0 round 44px);
+}
+
+/* Without a GPU, Chromium leaves part of the iframe's corners unclipped, so the bezel covers them. */
+#phone::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border: 10px solid #0e1b22;
+  border-radius: inherit;
+  pointer-events: none;
 }
