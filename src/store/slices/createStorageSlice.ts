@@ -29,10 +29,10 @@ export function createStorageSlice({
 
     /** The last resort after a failed load. The unread data may hold an opt-out, so reporting is off. */
     resetUnreadableData(): Promise<void> {
-      return persistence.replaceData(() => ({
+      return persistence.resetData({
         ...INITIAL_APP_DATA,
         isCrashReportingEnabled: false,
-      }));
+      });
     },
   };
 }
