@@ -1,14 +1,14 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from './createThemedStyles';
 import { SCREEN_GUTTER, SPACING } from './tokens';
 import { useBottomInset } from './useBottomInset';
+import { ScreenScrollContext, type ScreenScrollRef } from './useScrollOnLayout';
 import { useTabBarInset } from './useTabBarInset';
 
 /** Leaves room for a field's frame and its error message. */
@@ -27,7 +27,7 @@ interface ScreenProps {
   hasTabBar?: boolean;
   /** Height below the focused input that must stay visible above the keyboard. */
   keyboardOffset?: number;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: ScreenScrollRef;
   children: ReactNode;
 }
 
@@ -41,6 +41,8 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
+  const defaultScrollRef: ScreenScrollRef = useRef(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
   const safeBottomInset = useBottomInset();
@@ -63,7 +65,7 @@ export function Screen({
       {header ? <View style={styles.header}>{header}</View> : null}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
+          ref={scrollViewRef}
           bottomOffset={
             keyboardOffset + (footer ? footerHeight - coveredInset : 0)
           }
@@ -76,7 +78,9 @@ export function Screen({
             { paddingBottom: footer ? SPACING.md : bottomInset },
           ]}
         >
-          {children}
+          <ScreenScrollContext value={scrollViewRef}>
+            {children}
+          </ScreenScrollContext>
         </KeyboardAwareScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
