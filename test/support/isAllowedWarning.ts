@@ -16,6 +16,11 @@ const ALLOWED_WARNINGS = [
     reason: 'FlashList commits its layout from timers of its own.',
   },
   {
+    pattern:
+      /An update to VirtualizedList inside a test was not wrapped in act/,
+    reason: 'FlatList updates its render window from a timer of its own.',
+  },
+  {
     pattern: /An update to BottomTabView inside a test was not wrapped in act/,
     reason: 'The tab navigator ends each transition from a timer of its own.',
   },
