@@ -12,6 +12,7 @@ interface StateMessageProps {
   title: string;
   message: string;
   tone?: Tone;
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
   /** The buttons that say what to do next. */
   children?: ReactNode;
@@ -23,6 +24,7 @@ export function StateMessage({
   title,
   message,
   tone = 'primary',
+  isCompact,
   style,
   children,
 }: StateMessageProps) {
@@ -33,7 +35,11 @@ export function StateMessage({
       justify="center"
       style={[styles.container, style]}
     >
-      <IllustrationTile name={illustration} size={128} tone={tone} />
+      <IllustrationTile
+        name={illustration}
+        size={isCompact ? 64 : 128}
+        tone={tone}
+      />
       <Stack gap="sm" style={styles.texts}>
         <Text
           role="heading"
