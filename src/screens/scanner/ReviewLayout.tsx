@@ -1,0 +1,88 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardEvents,
+} from 'react-native-keyboard-controller';
+import { createThemedStyles } from '../../ui/createThemedStyles';
+import { Row } from '../../ui/Row';
+import { RADII, SCREEN_GUTTER, SPACING } from '../../ui/tokens';
+import { useBottomInset } from '../../ui/useBottomInset';
+import { FrozenPhoto } from './FrozenPhoto';
+
+interface ReviewLayoutProps {
+  photoUri: string;
+  children: ReactNode;
+  /** Follows `children`, and scrolls into view when the keyboard opens. */
+  editor: ReactNode;
+  /** Stay below the scrolling content and above the keyboard. */
+  buttons: ReactNode;
+}
+
+/** A panel over the frozen photo. It grows up to the header, and scrolls beyond that. */
+export function ReviewLayout({
+  photoUri,
+  children,
+  editor,
+  buttons,
+}: ReviewLayoutProps) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const scrollRef = useRef<ScrollView>(null);
+  const editorOffset = useRef(0);
+
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollTo({ y: editorOffset.current }),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the panel gives that part up.
+      keyboardVerticalOffset={SPACING.sm - bottomInset}
+      style={styles.screen}
+    >
+      <FrozenPhoto uri={photoUri} />
+      <View style={[styles.panel, { paddingBottom: bottomInset }]}>
+        <ScrollView
+          ref={scrollRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+          <View
+            onLayout={event => {
+              editorOffset.current = event.nativeEvent.layout.y;
+            }}
+          >
+            {editor}
+          </View>
+        </ScrollView>
+        <Row canWrap gap="sm" style={styles.buttons}>
+          {buttons}
+        </Row>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  panel: {
+    flexShrink: 1,
+    paddingTop: SPACING.lg,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  content: {
+    gap: SPACING.xs,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: SPACING.xs,
+  },
+  buttons: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm },
+}));

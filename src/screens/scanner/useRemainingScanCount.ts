@@ -1,0 +1,11 @@
+import { getRemainingFreeScanCount } from '../../domain/premium/ScanCounter';
+import { useAppStore, useIsPremium } from '../../hooks/useAppStore';
+import { useToday } from '../../hooks/useToday';
+
+/** Returns the scans left today, or `undefined` with Premium, which has no limit. */
+export function useRemainingScanCount(): number | undefined {
+  const today = useToday();
+  const isPremium = useIsPremium();
+  const scanCounter = useAppStore(state => state.scanCounter);
+  return isPremium ? undefined : getRemainingFreeScanCount(scanCounter, today);
+}

@@ -1,0 +1,25 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string): Promise<void> {
+  await fireEventAsync.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
+}
+
+export async function openScanner(): Promise<void> {
+  await pressButton('Scan');
+}
+
+/** Opens the Scanner from Home and takes a photo. */
+export async function scanObject(): Promise<void> {
+  await openScanner();
+  await pressButton('Take photo');
+}
+
+export function getPriceField() {
+  return screen.getByLabelText(/^(Estimated price|Price)( · .+)?$/);
+}
+
+export async function typePrice(text: string): Promise<void> {
+  await fireEventAsync.changeText(getPriceField(), text);
+}
