@@ -14,7 +14,7 @@ const SELECTS = [
   {
     name: 'permissionAnswer',
     label: 'Permission answer',
-    options: ['granted', 'denied'],
+    options: ['granted', 'denied', 'pending'],
   },
 ] as const;
 

@@ -20,7 +20,7 @@ export interface CameraSettings {
   /** Shown while `source` is 'chosenPhoto'. Without it the camera has no device. */
   chosenPhotoUrl: string | undefined;
   permissionStatus: CameraPermission['status'];
-  /** The user's answer to the system prompt. */
-  permissionAnswer: 'granted' | 'denied';
+  /** The user's answer to the system prompt. With 'pending', the request never settles. */
+  permissionAnswer: 'granted' | 'denied' | 'pending';
   outcome: (typeof CAMERA_OUTCOMES)[number];
 }

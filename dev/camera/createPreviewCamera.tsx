@@ -40,6 +40,9 @@ export function createPreviewCamera(): PreviewCamera {
   // Like a phone, this prompts only while the status is undetermined.
   async function requestPermission(): Promise<boolean> {
     const { permissionStatus, permissionAnswer } = settings.getState();
+    if (permissionAnswer === 'pending') {
+      return new Promise(() => undefined);
+    }
     if (permissionStatus === 'undetermined') {
       settings.setState({ permissionStatus: permissionAnswer });
     }

@@ -1,0 +1,27 @@
+import type { StepContext } from './ScreenState';
+
+/** Compiling the WebAssembly runtime and the model is slow on a busy machine. */
+const MODEL_TIMEOUT_MILLISECONDS = 60_000;
+
+type ScannerStepContext = Pick<StepContext, 'page' | 't'>;
+
+export async function openScanner({
+  page,
+  t,
+}: ScannerStepContext): Promise<void> {
+  page.setDefaultTimeout(MODEL_TIMEOUT_MILLISECONDS);
+  await page
+    .getByRole('button', { name: t('tabs.scan'), exact: true })
+    .last()
+    .click();
+}
+
+/** Opens the Scanner, captures the camera's sample photo and waits for the review. */
+export async function scanSamplePhoto({
+  page,
+  t,
+}: ScannerStepContext): Promise<void> {
+  await openScanner({ page, t });
+  await page.getByRole('button', { name: t('scanner.capture') }).click();
+  await page.getByRole('button', { name: t('scanner.retake') }).waitFor();
+}
