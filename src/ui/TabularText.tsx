@@ -24,7 +24,10 @@ export function TabularText({ children, ...fontProps }: TabularTextProps) {
               key={segmentIndex}
               {...fontProps}
               align="center"
-              style={/\p{Nd}/u.test(segment) && digitStyle}
+              style={[
+                /\p{Nd}/u.test(segment) && digitStyle,
+                segment === ':' && styles.colon,
+              ]}
             >
               {segment}
             </Text>
@@ -37,4 +40,6 @@ export function TabularText({ children, ...fontProps }: TabularTextProps) {
 
 const styles = StyleSheet.create({
   word: { flexDirection: 'row' },
+  // Otherwise the gap beside a narrow 1 is wider than the one between hours and minutes.
+  colon: { marginHorizontal: 5 },
 });
