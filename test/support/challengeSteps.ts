@@ -1,0 +1,49 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { REWARDS } from '../../src/data/findReward';
+import type { LocalDate } from '../../src/domain/dates/LocalDate';
+import { unlockRewards } from '../../src/domain/rewards/unlockRewards';
+import { playChallenges } from './playChallenges';
+import { pressButton } from './userActions';
+
+// On the default date the slider starts at 80 workdays, and the true time is 5.8.
+export const CORRECT_ANSWER = 'Less';
+export const INCORRECT_ANSWER = 'More';
+
+/** Returns the stored data after a correct answer on each of `dates`. */
+export function createPlayedData(dates: LocalDate[]) {
+  const { attempts, progress } = playChallenges(dates);
+  return {
+    challengeAttempts: attempts,
+    progress: unlockRewards(progress, REWARDS).progress,
+  };
+}
+
+export async function pressTab(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('tab', { name }));
+}
+
+export async function adjustSlider(
+  actionName: 'increment' | 'decrement',
+  stepCount = 1,
+): Promise<void> {
+  const slider = screen.getByRole('adjustable');
+  for (let step = 0; step < stepCount; step++) {
+    await fireEventAsync(slider, 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+  }
+}
+
+/** Leads from any tab to the reveal. */
+export async function answerChallenge(answer = CORRECT_ANSWER): Promise<void> {
+  await pressTab('Challenge');
+  await pressButton(answer);
+}
+
+/** Leads from any tab to the countdown. */
+export async function completeChallenge(
+  answer = CORRECT_ANSWER,
+): Promise<void> {
+  await answerChallenge(answer);
+  await pressButton('Done');
+}
