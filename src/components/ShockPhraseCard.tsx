@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Calculation } from '../domain/calculation/Calculation';
 import { formatShockPhrase } from '../i18n/formatShockPhrase';
 import { useFormatter } from '../i18n/useFormatter';
@@ -7,7 +8,7 @@ import { Illustration } from '../ui/Illustration';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { useWindowDimensions } from 'react-native';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** On a narrower screen the phrase needs the illustration's width to fit on three lines. */
 const MIN_WIDTH_FOR_ILLUSTRATION = 375;
@@ -21,6 +22,11 @@ export function ShockPhraseCard({
 }) {
   const formatter = useFormatter();
   const { width, fontScale } = useWindowDimensions();
+  const phrase = formatShockPhrase(calculation, formatter);
+  const [initialPhraseId] = useState(calculation.phraseId);
+  const isPhraseReplaced = calculation.phraseId !== initialPhraseId;
+  useAnnouncement(isPhraseReplaced ? phrase : undefined);
+
   return (
     <Card tone="warning" padding="md">
       <Row gap="sm">
@@ -28,8 +34,8 @@ export function ShockPhraseCard({
           <Illustration name="astonished_face" size={40} />
         )}
         <Stack flex={1}>
-          <Text variant="bodyStrong" testID="shock-phrase" aria-live="polite">
-            {formatShockPhrase(calculation, formatter)}
+          <Text variant="bodyStrong" testID="shock-phrase">
+            {phrase}
           </Text>
         </Stack>
         {action}

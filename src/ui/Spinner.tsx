@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { ColorToken } from './colors';
 import { useTheme } from './useTheme';
 
@@ -15,14 +15,10 @@ export function Spinner({
   color = 'primary',
 }: SpinnerProps) {
   const { colors } = useTheme();
+  // The native ActivityIndicator ignores aria props, so a View carries them.
   return (
-    <ActivityIndicator
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-hidden={!label}
-      size={size}
-      color={colors[color]}
-    />
+    <View accessible role="progressbar" aria-label={label} aria-hidden={!label}>
+      <ActivityIndicator aria-hidden size={size} color={colors[color]} />
+    </View>
   );
 }

@@ -22,7 +22,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View and Text, the native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           hitSlop={SPACING.md}
