@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { renderUi } from '../../test/support/renderUi';
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -30,4 +31,11 @@ it.each([
 it('shows nothing while closed', () => {
   renderDialog({ isOpen: false });
   expect(screen.queryByText('Clear all?')).toBeNull();
+});
+
+it('dismisses the keyboard when it appears', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderDialog({ isOpen: true });
+  fireEvent(screen.getByText('Clear all?'), 'show');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

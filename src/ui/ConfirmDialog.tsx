@@ -1,4 +1,4 @@
-import { Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -44,6 +44,8 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      // A Modal does not avoid the keyboard, which could cover its buttons.
+      onShow={Keyboard.dismiss}
       onRequestClose={onCancel}
     >
       {/* A Modal is a separate root, which does not inherit the layout direction. */}

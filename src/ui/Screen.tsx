@@ -69,7 +69,9 @@ export function Screen({
           bottomOffset={
             keyboardOffset + (footer ? footerHeight - coveredInset : 0)
           }
+          // An iOS number pad has no return key, so a tap on the content or a drag dismisses it.
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           showsVerticalScrollIndicator={false}
           style={styles.body}
           contentContainerStyle={[

@@ -61,7 +61,6 @@ export function Stepper({
             variant="heading"
             align="center"
             inputMode="decimal"
-            returnKeyType="done"
             selectTextOnFocus
             style={{ width: INPUT_WIDTH * fontScale }}
           />

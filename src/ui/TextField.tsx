@@ -10,9 +10,16 @@ export function TextField({
   error,
   ...inputProps
 }: TextFieldProps) {
+  // On an iOS number pad, any returnKeyType adds a toolbar whose button is always in English.
+  const returnKeyType = inputProps.inputMode === 'numeric' ? undefined : 'done';
+
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <TextInput variant="heading" returnKeyType="done" {...inputProps} />
+      <TextInput
+        variant="heading"
+        returnKeyType={returnKeyType}
+        {...inputProps}
+      />
     </FieldFrame>
   );
 }
