@@ -83,7 +83,8 @@ export function AmountInput({
 }
 
 const styles = StyleSheet.create({
-  symbol: { flexShrink: 0 },
+  // iOS does not centre text in a line shorter than its font, which would lift the symbol.
+  symbol: { flexShrink: 0, lineHeight: undefined },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   spacer: { opacity: 0 },
 });

@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     flexShrink: 1,
     padding: 0,
+    // Android's font padding would lift Arabic text above the centre line.
+    includeFontPadding: false,
     position: 'relative',
     outlineStyle: 'solid',
     outlineWidth: 0,
