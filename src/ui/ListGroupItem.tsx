@@ -14,31 +14,46 @@ export function ListGroupItem({
   children,
 }: ListGroupItemProps) {
   const styles = useStyles();
+  const cornerStyle = [
+    isFirst && styles.topCorners,
+    isLast && styles.bottomCorners,
+  ];
+
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.item, cornerStyle, isLast && styles.last]}>
       {children}
+      {/* iOS draws a view's own border behind opaque children, which would hide its corners. */}
+      <View
+        style={[
+          styles.border,
+          cornerStyle,
+          isFirst && styles.topBorder,
+          isLast && styles.bottomBorder,
+        ]}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  item: {
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  first: {
-    borderTopWidth: 1,
+  item: { overflow: 'hidden', backgroundColor: colors.surface },
+  last: { marginBottom: SPACING.md, boxShadow: SHADOWS.card },
+  topCorners: {
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
-  last: {
-    marginBottom: SPACING.md,
-    borderBottomWidth: 1,
+  bottomCorners: {
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
-    boxShadow: SHADOWS.card,
   },
+  border: {
+    position: 'absolute',
+    inset: 0,
+    borderColor: colors.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    pointerEvents: 'none',
+  },
+  topBorder: { borderTopWidth: 1 },
+  bottomBorder: { borderBottomWidth: 1 },
 }));
