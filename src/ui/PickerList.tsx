@@ -1,5 +1,8 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useContext } from 'react';
+import {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -43,6 +46,13 @@ export function PickerList<Value extends string>({
 }: PickerListProps<Value>) {
   const bottomInset = useBottomInset();
   const isInsideSheet = useContext(IsInsideSheetContext);
+  const listRef = useRef<FlatList & BottomSheetFlatListMethods>(null);
+  const firstValue = options[0]?.value;
+
+  // A search puts its best match first.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [firstValue, options.length]);
 
   function renderOption({
     item,
@@ -93,9 +103,13 @@ export function PickerList<Value extends string>({
   } satisfies FlatListProps<PickerOption<Value>>;
 
   return isInsideSheet ? (
-    <BottomSheetFlatList {...listProps} />
+    <BottomSheetFlatList {...listProps} ref={listRef} />
   ) : (
-    <FlatList {...listProps} renderScrollComponent={renderScrollView} />
+    <FlatList
+      {...listProps}
+      ref={listRef}
+      renderScrollComponent={renderScrollView}
+    />
   );
 }
 
