@@ -125,7 +125,7 @@ export function ConverterCard() {
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexBasis: 64 },
+  label: { flexGrow: 1, flexShrink: 0, flexBasis: 64 },
   convertButton: { flexGrow: 12 },
   scanButton: { flexGrow: 1 },
 });
