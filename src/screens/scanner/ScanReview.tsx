@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { NewRewardCards } from '../../components/NewRewardCards';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';
@@ -9,7 +10,6 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 import { PriceEditor } from './PriceEditor';
 import { ProductSelector } from './ProductSelector';
 import { ReviewLayout } from './ReviewLayout';
-import { useAndroidBackButton } from './useAndroidBackButton';
 import type { PriceDraft } from './usePriceDraft';
 import type { ScanResult } from './useScan';
 
