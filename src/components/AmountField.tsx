@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -16,6 +17,8 @@ interface AmountFieldProps<Values extends FieldValues, Output> extends Pick<
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;
+  /** A field whose error depends on this amount. A change validates both again. */
+  dependentField?: FieldPath<Values>;
   /** Shown after the input, such as a currency selector. */
   trailing?: ReactNode;
 }
@@ -26,10 +29,15 @@ export function AmountField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  dependentField,
   trailing,
   ...inputProps
 }: AmountFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { deps: dependentField },
+  });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <AmountInput

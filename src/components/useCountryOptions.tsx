@@ -1,20 +1,10 @@
 import { useMemo } from 'react';
 import { COUNTRY_CODES, findCountry, getCountryName } from '../data/countries';
-import type { Language } from '../domain/Language';
 import { searchItems } from '../domain/search/searchItems';
+import { sortByName } from '../i18n/sortByName';
 import { useFormatter } from '../i18n/useFormatter';
 import type { PickerOption } from '../ui/PickerList';
 import { CountryFlag } from './CountryFlag';
-
-function sortCountriesByName(language: Language): string[] {
-  const collator = new Intl.Collator(language);
-  return [...COUNTRY_CODES].sort((first, second) =>
-    collator.compare(
-      getCountryName(first, language),
-      getCountryName(second, language),
-    ),
-  );
-}
 
 /** Returns the countries that match `query`. The known codes of `suggestedCountries` come first. */
 export function useCountryOptions(
@@ -23,7 +13,7 @@ export function useCountryOptions(
 ): PickerOption<string>[] {
   const { t, language } = useFormatter();
   const sortedCountries = useMemo(
-    () => sortCountriesByName(language),
+    () => sortByName(COUNTRY_CODES, language, getCountryName),
     [language],
   );
   const countries = new Set([

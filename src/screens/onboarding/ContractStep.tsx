@@ -4,20 +4,26 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { StepHeader } from './StepHeader';
+import type { StepProps } from './steps';
 import { StepTitle } from './StepTitle';
 import type { OnboardingDraft } from './useOnboardingDraft';
 
-interface ContractStepProps {
+interface ContractStepProps extends StepProps {
   draft: OnboardingDraft;
-  onContinue: () => void;
 }
 
-export function ContractStep({ draft, onContinue }: ContractStepProps) {
+export function ContractStep({ draft, navigation }: ContractStepProps) {
   const { t } = useTranslation();
+
+  function openPayStep() {
+    draft.preparePayStep();
+    navigation.navigate('Pay');
+  }
+
   return (
     <Screen
       header={<StepHeader />}
-      footer={<Button label={t('common.continue')} onPress={onContinue} />}
+      footer={<Button label={t('common.continue')} onPress={openPayStep} />}
     >
       <Stack gap="lg">
         <StepTitle

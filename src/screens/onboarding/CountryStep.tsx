@@ -13,9 +13,10 @@ import { SearchField } from '../../ui/SearchField';
 import { Stack } from '../../ui/Stack';
 import { SCREEN_GUTTER, SPACING } from '../../ui/tokens';
 import { StepHeader } from './StepHeader';
+import type { StepProps } from './steps';
 import { StepTitle } from './StepTitle';
 
-export function CountryStep({ onContinue }: { onContinue: () => void }) {
+export function CountryStep({ navigation }: StepProps) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { setDraftLocale } = useAppActions();
@@ -47,7 +48,7 @@ export function CountryStep({ onContinue }: { onContinue: () => void }) {
         <Button
           label={t('common.continue')}
           isDisabled={!findCountry(selectedCountry)}
-          onPress={onContinue}
+          onPress={() => navigation.navigate('Contract')}
         />
       }
     >
@@ -65,9 +66,7 @@ export function CountryStep({ onContinue }: { onContinue: () => void }) {
           onChangeText={changeQuery}
         />
       </Stack>
-      {/* The key resets the scroll position, so that the best match is visible. */}
       <PickerList
-        key={query}
         options={options}
         selectedValue={selectedCountry}
         onSelect={selectCountry}

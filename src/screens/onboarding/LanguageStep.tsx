@@ -1,6 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { LanguageOptions } from '../../components/LanguageOptions';
 import { useAppActions } from '../../hooks/useAppStore';
 import { Button } from '../../ui/Button';
@@ -12,20 +11,25 @@ import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { StepHeader } from './StepHeader';
+import type { StepProps } from './steps';
+import { useIsShortWindow } from './useIsShortWindow';
 
-/** In a shorter window the hero shrinks, so that the first languages show without scrolling. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-
-export function LanguageStep({ onContinue }: { onContinue: () => void }) {
+export function LanguageStep({ navigation }: StepProps) {
   const { t } = useTranslation();
   const { setDraftLocale } = useAppActions();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  // The hero shrinks, so that the first languages show without scrolling.
+  const isCompact = useIsShortWindow();
   const illustrationSize = isCompact ? 48 : 84;
 
   return (
     <Screen
       header={<StepHeader />}
-      footer={<Button label={t('common.continue')} onPress={onContinue} />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          onPress={() => navigation.navigate('Country')}
+        />
+      }
     >
       <HeroCard align="center" gap={isCompact ? 'sm' : 'md'}>
         <Row gap="lg">

@@ -18,25 +18,11 @@ export function OnboardingScreen() {
       screenOptions={{ headerShown: false }}
       screenListeners={{ blur: () => Keyboard.dismiss() }}
     >
-      <StepStack.Screen name="Language">
-        {({ navigation }) => (
-          <LanguageStep onContinue={() => navigation.navigate('Country')} />
-        )}
-      </StepStack.Screen>
-      <StepStack.Screen name="Country">
-        {({ navigation }) => (
-          <CountryStep onContinue={() => navigation.navigate('Contract')} />
-        )}
-      </StepStack.Screen>
+      <StepStack.Screen name="Language" component={LanguageStep} />
+      <StepStack.Screen name="Country" component={CountryStep} />
       <StepStack.Screen name="Contract">
         {({ navigation }) => (
-          <ContractStep
-            draft={draft}
-            onContinue={() => {
-              draft.preparePayStep();
-              navigation.navigate('Pay');
-            }}
-          />
+          <ContractStep navigation={navigation} draft={draft} />
         )}
       </StepStack.Screen>
       <StepStack.Screen name="Pay">

@@ -48,6 +48,7 @@ export function CurrencyAmountsForm({
       <AmountField
         {...fieldProps}
         name="payAmount"
+        dependentField="monthlyFixedCosts"
         label={t(`settings.pay.labels.${profile.payPeriod}`)}
         hint={formatCurrentAmount(profile.payAmount, profile.currency)}
       />

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
+import { Card } from '../../ui/Card';
 import { FittedText } from '../../ui/FittedText';
-import { HeroCard } from '../../ui/HeroCard';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/tokens';
@@ -16,23 +16,22 @@ interface RatePreviewProps {
 export function RatePreview({ label, hourlyRate, currency }: RatePreviewProps) {
   const { formatMoney } = useFormatter();
   return (
-    <HeroCard accessible style={styles.card}>
+    <Card accessible tone="primary" padding="md" style={styles.card}>
       <Row justify="between">
-        <Text variant="caption" color="onHeroSecondary" style={styles.label}>
+        <Text variant="caption" style={styles.label}>
           {label}
         </Text>
-        <FittedText color="heroAccent" align="end" style={styles.rate}>
+        <FittedText color="primary" align="end" style={styles.rate}>
           {hourlyRate ? formatMoney(hourlyRate, currency) : '–'}
         </FittedText>
       </Row>
-    </HeroCard>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
     borderRadius: RADII.control,
   },
   label: { flex: 1 },

@@ -1,0 +1,20 @@
+import { createProfile } from '../../dev/fixtures/createProfile';
+import type { Profile } from '../../src/domain/profile/Profile';
+import { renderApp } from './renderApp';
+import { openSettings } from './userActions';
+
+/** Renders the app with `profileFields` over the default profile, and opens Settings. */
+export async function renderSettings(
+  profileFields: Partial<Profile> = {},
+  options: Parameters<typeof renderApp>[0] = {},
+) {
+  const app = await renderApp({
+    ...options,
+    data: { ...options.data, profile: createProfile(profileFields) },
+  });
+  await openSettings();
+  return {
+    ...app,
+    readStoredProfile: async () => (await app.readStoredData()).profile,
+  };
+}
