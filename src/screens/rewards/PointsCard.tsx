@@ -11,8 +11,9 @@ export function PointsCard() {
   const { t, formatNumber } = useFormatter();
   const { points, bestStreak } = useAppStore(state => state.progress);
 
+  // The scroll view has no control, so a hardware keyboard needs this focus target to scroll it.
   return (
-    <HeroCard accessible>
+    <HeroCard accessible tabIndex={0}>
       <Row>
         <Stack flex={1} gap="none">
           <Text variant="caption" color="onHeroSecondary">

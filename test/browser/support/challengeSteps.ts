@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+import type { ChallengeAnswer } from '../../../src/domain/challenge/ChallengeAttempt';
+import type { StepContext } from './ScreenState';
+
+type Context = Pick<StepContext, 'page' | 't'>;
+
+export async function openChallenge({ page, t }: Context): Promise<void> {
+  await page.getByRole('tab', { name: t('tabs.challenge') }).click();
+  await page.getByRole('slider').waitFor();
+}
+
+/** `leftFraction` is measured from the slider's left edge in both layout directions. */
+export async function tapSlider(
+  page: Page,
+  leftFraction: number,
+): Promise<void> {
+  const slider = page.getByRole('slider');
+  const { width, height } = (await slider.boundingBox())!;
+  await slider.click({ position: { x: width * leftFraction, y: height / 2 } });
+}
+
+export async function answerChallenge(
+  { page, t }: Context,
+  answer: ChallengeAnswer,
+): Promise<void> {
+  await page
+    .getByRole('button', { name: t(`challenge.answer.${answer}`), exact: true })
+    .click();
+  await page
+    .getByRole('button', { name: t('common.done'), exact: true })
+    .waitFor();
+}
+
+export async function closeReveal({ page, t }: Context): Promise<void> {
+  await page
+    .getByRole('button', { name: t('common.done'), exact: true })
+    .click();
+  await page.getByRole('timer').waitFor();
+}
