@@ -4,11 +4,11 @@ import appIcon from '../../../assets/brand/icon.png';
 import { BackHeader } from '../../components/BackHeader';
 import { appConfig } from '../../config/appConfig';
 import { Badge } from '../../ui/Badge';
+import { ListGroup } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { SettingsGroup } from '../settings/SettingsGroup';
 import { CreditRow } from './CreditRow';
 import { CREDITS } from './credits';
 import { TrainingDataRow } from './TrainingDataRow';
@@ -62,16 +62,16 @@ export function AboutScreen() {
           label={t('about.version', { version: appConfig.version })}
         />
       </Stack>
-      <SettingsGroup title={t('about.sections.recognition')}>
+      <ListGroup title={t('about.sections.recognition')}>
         {renderCredit('model')}
         <TrainingDataRow />
-      </SettingsGroup>
-      <SettingsGroup title={t('about.sections.data')}>
+      </ListGroup>
+      <ListGroup title={t('about.sections.data')}>
         {DATA_CREDIT_IDS.map(renderCredit)}
-      </SettingsGroup>
-      <SettingsGroup title={t('about.sections.design')}>
+      </ListGroup>
+      <ListGroup title={t('about.sections.design')}>
         {DESIGN_CREDIT_IDS.map(renderCredit)}
-      </SettingsGroup>
+      </ListGroup>
     </Screen>
   );
 }

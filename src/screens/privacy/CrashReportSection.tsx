@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { appConfig } from '../../config/appConfig';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppActions, useAppStore } from '../../hooks/useAppStore';
+import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { SettingsGroup } from '../settings/SettingsGroup';
 
 export function CrashReportSection() {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function CrashReportSection() {
   const { crashReportUrl } = appConfig;
 
   return (
-    <SettingsGroup title={t('privacy.crashReports.title')}>
+    <ListGroup title={t('privacy.crashReports.title')}>
       <SwitchRow
         icon={Bug}
         title={t('privacy.crashReports.allow')}
@@ -42,7 +42,7 @@ export function CrashReportSection() {
           }
         />
       </Stack>
-    </SettingsGroup>
+    </ListGroup>
   );
 }
 

@@ -9,11 +9,10 @@ import { BackHeader } from '../../components/BackHeader';
 import { appConfig } from '../../config/appConfig';
 import { HeroCard } from '../../ui/HeroCard';
 import { Illustration } from '../../ui/Illustration';
+import { ListGroup } from '../../ui/ListGroup';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { SettingsGroup } from '../settings/SettingsGroup';
 import { CrashReportSection } from './CrashReportSection';
 import { DeleteDataButton } from './DeleteDataButton';
 import { PrivacyFact } from './PrivacyFact';
@@ -43,19 +42,17 @@ export function PrivacyScreen() {
 
   return (
     <Screen header={<BackHeader title={t('privacy.title')} />}>
-      <HeroCard>
-        <Row>
-          <Stack flex={1} gap="xs">
-            <Text variant="subtitle" color="onHero">
-              {t('privacy.headline')}
-            </Text>
-            <Text color="onHeroSecondary">{t('privacy.summary')}</Text>
-          </Stack>
-          <Illustration name="locked" size={64} />
+      <HeroCard gap="sm">
+        <Row justify="between">
+          <Text variant="subtitle" color="onHero">
+            {t('privacy.headline')}
+          </Text>
+          <Illustration name="locked" size={56} />
         </Row>
+        <Text color="onHeroSecondary">{t('privacy.summary')}</Text>
       </HeroCard>
       {FACT_GROUPS.map(({ id, facts }) => (
-        <SettingsGroup key={id} title={t(`privacy.${id}.title`)}>
+        <ListGroup key={id} title={t(`privacy.${id}.title`)}>
           {facts.map(({ key, icon }) => (
             <PrivacyFact
               key={key}
@@ -64,7 +61,7 @@ export function PrivacyScreen() {
               detail={t(`privacy.${key}.detail`, { host: ratesHost })}
             />
           ))}
-        </SettingsGroup>
+        </ListGroup>
       ))}
       <CrashReportSection />
       <DeleteDataButton />

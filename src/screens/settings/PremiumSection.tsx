@@ -11,10 +11,10 @@ import {
 import { useUrlOpener } from '../../hooks/useUrlOpener';
 import { useRootNavigation } from '../../navigation/routes';
 import { Badge } from '../../ui/Badge';
+import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Spinner } from '../../ui/Spinner';
 import { useToast } from '../../ui/useToast';
-import { SettingsGroup } from './SettingsGroup';
 
 export function PremiumSection() {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function PremiumSection() {
   );
 
   return (
-    <SettingsGroup title={t('premium.status.title')}>
+    <ListGroup title={t('premium.status.title')}>
       {premium ? (
         <ListRow
           icon={Gem}
@@ -60,6 +60,6 @@ export function PremiumSection() {
         trailing={activeRequest && <Spinner label={t('common.loading')} />}
         onPress={requestRestore}
       />
-    </SettingsGroup>
+    </ListGroup>
   );
 }
