@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { appConfig } from '../../config/appConfig';
 import {
   useBillingRequest,
@@ -17,22 +17,20 @@ import { LegalLinks } from './LegalLinks';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaywallHero } from './PaywallHero';
 import { PlanSelector } from './PlanSelector';
+import { useIsTallWindow } from './useIsTallWindow';
 import { useStoreProducts, type Plan } from './useStoreProducts';
 
-/** In a shorter window the plans precede the benefits, so both prices show without scrolling. */
-const MIN_TALL_WINDOW_HEIGHT = 760;
-
+/** In a short window the plans precede the benefits, so both prices show without scrolling. */
 export function PremiumOffer({ reason }: { reason: PaywallReason }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = useIsTallWindow();
   const { productsState, loadProducts } = useStoreProducts();
   const [plan, setPlan] = useState<Plan>('lifetime');
   const [outcomeType, setOutcomeType] = useState<BillingOutcomeType>();
   const { activeRequest, requestPurchase, requestRestore } =
     useBillingRequest(setOutcomeType);
 
-  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const isPaymentPending = outcomeType === 'pending';
   // Buying the other plan during a pending payment would charge twice.
   const isPurchaseBlocked = activeRequest !== undefined || isPaymentPending;

@@ -2,45 +2,36 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 import { useRootNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { HeroCard } from '../../ui/HeroCard';
 import { IllustrationTile } from '../../ui/IllustrationTile';
 import { Screen } from '../../ui/Screen';
+import { SpringIn } from '../../ui/SpringIn';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useHaptics } from '../../ui/useHaptics';
 import { BenefitList } from './BenefitList';
+import { useIsTallWindow } from './useIsTallWindow';
 
 const CLOSE_DELAY_MS = 2500;
-const INITIAL_SCALE = 0.5;
-const SPRING_CONFIG = { duration: 400, dampingRatio: 0.5 };
 
 /** Closes the Paywall after `CLOSE_DELAY_MS` in focus, or earlier on Continue. */
 export function PurchaseSuccess() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { playHapticEffect } = useHaptics();
-  const scale = useSharedValue(INITIAL_SCALE);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+  const isTallWindow = useIsTallWindow();
   useAnnouncement(t('premium.success.title'));
 
   // A pending payment can complete while the Privacy screen covers this one.
   useFocusEffect(
     useCallback(() => {
       playHapticEffect('success');
-      scale.set(withSpring(1, SPRING_CONFIG));
       const timeoutId = setTimeout(() => navigation.goBack(), CLOSE_DELAY_MS);
       return () => clearTimeout(timeoutId);
-    }, [navigation, playHapticEffect, scale]),
+    }, [navigation, playHapticEffect]),
   );
 
   return (
@@ -53,9 +44,9 @@ export function PurchaseSuccess() {
       }
     >
       <HeroCard align="center" justify="center" gap="lg" style={styles.hero}>
-        <Animated.View style={animatedStyle}>
+        <SpringIn initialScale={0.5}>
           <IllustrationTile name="party_popper" size={128} tone="hero" />
-        </Animated.View>
+        </SpringIn>
         <Stack gap="xs">
           <Text
             role="heading"
@@ -70,7 +61,7 @@ export function PurchaseSuccess() {
           </Text>
         </Stack>
       </HeroCard>
-      <BenefitList isUnlocked />
+      {isTallWindow && <BenefitList isUnlocked />}
     </Screen>
   );
 }
