@@ -1,0 +1,266 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/support/renderApp';
+import {
+  openSettings,
+  openTab,
+  pressButton,
+  pressRadio,
+} from '../../../test/support/userActions';
+import { appConfig } from '../../config/appConfig';
+
+const BUY_LABEL = 'Buy for €14.99';
+const SUCCESS_TITLE = 'Premium is yours';
+const UNSUCCESSFUL_OUTCOMES = [
+  ['cancelled', "Cancelled. You haven't been charged."],
+  ['pending', 'Premium starts as soon as the store confirms your payment.'],
+  ['error', /^That didn't go through/],
+] as const;
+
+async function openPaywall(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await openSettings();
+  await pressButton(/Get Premium/);
+  return app;
+}
+
+async function pressLink(name: string) {
+  await fireEventAsync.press(screen.getByRole('link', { name }));
+}
+
+async function waitForCloseDelay() {
+  await act(() => new Promise(resolve => setTimeout(resolve, 2600)));
+}
+
+describe('plans', () => {
+  it.each([
+    ['Pay once', /€14\.99.*52 minutes of work/],
+    ['Yearly', /€5\.99.*21 minutes a year/],
+  ])(
+    'shows the store price of "%s" with its work time',
+    async (name, expectedText) => {
+      await openPaywall();
+
+      expect(screen.getByRole('radio', { name })).toHaveTextContent(
+        expectedText,
+      );
+    },
+  );
+
+  it('states the renewal terms of the yearly plan', async () => {
+    await openPaywall();
+
+    await pressRadio(/Yearly/);
+
+    expect(screen.getByText(/^Renews each year at €5\.99/)).toBeOnTheScreen();
+  });
+
+  it('disables buying while the prices load', async () => {
+    await openPaywall({
+      configureFakes: ({ billing }) => {
+        billing.connection = 'unresponsive';
+      },
+    });
+
+    expect(
+      screen.getByRole('button', { name: 'Loading prices…' }),
+    ).toBeDisabled();
+  });
+
+  it('loads the prices on retry after the store was unreachable', async () => {
+    const app = await openPaywall({
+      configureFakes: ({ billing }) => {
+        billing.connection = 'unreachable';
+      },
+    });
+    await screen.findByText("Can't reach the store");
+
+    app.billing.connection = 'online';
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
+  });
+});
+
+describe('Buy', () => {
+  it.each([
+    ['Pay once', BUY_LABEL, 'app.hourtag.premium.lifetime'],
+    ['Yearly', 'Subscribe for €5.99 a year', 'app.hourtag.premium.yearly'],
+  ])('stores the entitlement of "%s"', async (planName, label, productId) => {
+    const app = await openPaywall();
+
+    await pressRadio(planName);
+    await pressButton(label);
+
+    expect((await app.readStoredData()).entitlement).toMatchObject({
+      premium: true,
+      productId,
+    });
+  });
+
+  it('is disabled until the store answers', async () => {
+    const app = await openPaywall();
+
+    app.billing.connection = 'unresponsive';
+    await pressButton(BUY_LABEL);
+
+    expect(
+      screen.getByRole('button', { name: 'Waiting for the store…' }),
+    ).toBeDisabled();
+  });
+
+  it('succeeds on a second attempt after an error', async () => {
+    const app = await openPaywall();
+    app.billing.outcome = 'error';
+    await pressButton(BUY_LABEL);
+
+    app.billing.outcome = 'purchased';
+    await pressButton(BUY_LABEL);
+
+    expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe.each([BUY_LABEL, 'Restore'])('an unsuccessful "%s"', label => {
+  it.each(UNSUCCESSFUL_OUTCOMES)(
+    'explains the outcome %s',
+    async (outcome, expectedMessage) => {
+      const app = await openPaywall();
+
+      app.billing.outcome = outcome;
+      await pressButton(label);
+
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('a pending payment', () => {
+  async function startPendingPayment() {
+    const app = await openPaywall();
+    app.billing.outcome = 'pending';
+    await pressButton(BUY_LABEL);
+    return app;
+  }
+
+  it('blocks a second purchase', async () => {
+    await startPendingPayment();
+
+    expect(
+      screen.getByRole('button', { name: 'Payment pending' }),
+    ).toBeDisabled();
+  });
+
+  it('shows the success state when it completes', async () => {
+    const app = await startPendingPayment();
+
+    await act(async () => app.billing.completePendingPurchase());
+
+    expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('does not close the Privacy screen when it completes', async () => {
+    const app = await startPendingPayment();
+    await pressLink('Privacy');
+
+    await act(async () => app.billing.completePendingPurchase());
+    await waitForCloseDelay();
+
+    expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+  });
+});
+
+describe('Restore', () => {
+  it('shows the success state when the store has a purchase', async () => {
+    const app = await openPaywall();
+
+    app.billing.ownedProductId = 'app.hourtag.premium.lifetime';
+    await pressButton('Restore');
+
+    expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('says when the store has no purchase', async () => {
+    await openPaywall();
+
+    await pressButton('Restore');
+
+    expect(screen.getByText('No purchase found.')).toBeOnTheScreen();
+  });
+});
+
+describe('navigation', () => {
+  it('returns to the previous screen on Close', async () => {
+    await openPaywall();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('returns to the previous screen by itself after a purchase', async () => {
+    await openPaywall();
+
+    await pressButton(BUY_LABEL);
+    await waitForCloseDelay();
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('goes back only once when Continue precedes the timeout', async () => {
+    await openPaywall();
+
+    await pressButton(BUY_LABEL);
+    await pressButton('Continue');
+    await waitForCloseDelay();
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('leads from the scan limit to Home on "Enter a price instead"', async () => {
+    await renderApp({ fixture: 'scanLimit' });
+    await openTab('Stats');
+    await pressButton('Scan an object');
+
+    await pressButton('Enter a price instead');
+
+    expect(screen.getByLabelText('What does it cost?')).toBeOnTheScreen();
+  });
+});
+
+describe('links', () => {
+  it.each([
+    ['Terms', appConfig.termsUrl],
+    ['Manage subscription', appConfig.subscriptionManagementUrl],
+  ])('opens the configured URL of "%s"', async (name, expectedUrl) => {
+    const app = await openPaywall();
+
+    await pressLink(name);
+
+    expect(app.device.openedUrls).toEqual([expectedUrl]);
+  });
+
+  it('opens privacyPolicyUrl when it is set', async () => {
+    const replacedUrl = jest.replaceProperty(
+      appConfig,
+      'privacyPolicyUrl',
+      'https://hourtag.test/privacy',
+    );
+    const app = await openPaywall();
+
+    await pressLink('Privacy');
+    replacedUrl.restore();
+
+    expect(app.device.openedUrls).toEqual(['https://hourtag.test/privacy']);
+  });
+
+  it('shows a toast when a link cannot be opened', async () => {
+    const app = await openPaywall();
+    jest
+      .spyOn(app.device, 'openUrl')
+      .mockRejectedValue(new Error('No handler'));
+
+    await pressLink('Terms');
+
+    expect(screen.getByText("Couldn't open the link.")).toBeOnTheScreen();
+  });
+});
