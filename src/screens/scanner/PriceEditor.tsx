@@ -15,6 +15,9 @@ import { SPACING } from '../../ui/tokens';
 import { appendPriceUnit } from './appendPriceUnit';
 import type { PriceDraft } from './usePriceDraft';
 
+/** A longer work time would wrap beside the price on a 320-point screen. */
+const MAX_LARGE_BADGE_LENGTH = 12;
+
 interface PriceEditorProps {
   draft: PriceDraft;
   onSubmit: () => void;
@@ -53,7 +56,7 @@ export function PriceEditor({ draft, onSubmit }: PriceEditorProps) {
       )}
       {workTimeText ? (
         <Badge
-          isLarge
+          isLarge={workTimeText.length <= MAX_LARGE_BADGE_LENGTH}
           tone="warning"
           label={workTimeText}
           style={styles.workTime}
@@ -108,5 +111,5 @@ export function PriceEditor({ draft, onSubmit }: PriceEditorProps) {
 
 const styles = StyleSheet.create({
   editButton: { marginHorizontal: -SPACING.sm },
-  workTime: { maxWidth: '42%' },
+  workTime: { maxWidth: '45%' },
 });

@@ -152,6 +152,25 @@ describe('Confirm', () => {
     ]);
   });
 
+  it('saves a price typed in another currency', async () => {
+    const app = await renderReview();
+    await typePrice('89');
+    await fireEventAsync.press(
+      screen.getByRole('button', { name: /Currency/ }),
+    );
+    await fireEventAsync.changeText(
+      await screen.findByLabelText('Search currencies'),
+      'USD',
+    );
+    await selectOption('USD');
+
+    await pressButton('Confirm');
+
+    expect((await app.readStoredData()).calculations).toMatchObject([
+      { source: 'scan', price: 89, currency: 'USD' },
+    ]);
+  });
+
   it('saves a per-month item as a monthly cost', async () => {
     const app = await renderReview();
     await selectCatalogItem('Gym membership');
