@@ -49,5 +49,5 @@ export function RetainedContributionCard({
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, flexBasis: '50%' },
+  message: { flexGrow: 1, flexShrink: 0, flexBasis: '50%' },
 });

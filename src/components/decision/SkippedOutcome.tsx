@@ -17,7 +17,7 @@ export function SkippedOutcome({ calculation, onUndo }: SkippedOutcomeProps) {
 
   return (
     <OutcomeCard
-      illustration="pig"
+      illustration="hourglass_not_done"
       tone="success"
       title={t('decision.skipped.title', {
         time: formatWorkTime(minutes, profileSnapshot),

@@ -34,7 +34,9 @@ export function SavingsCard() {
     return (
       <ListGroup>
         <ListRow
-          leading={<IllustrationTile name="pig" tone="success" />}
+          leading={
+            <IllustrationTile name="hourglass_not_done" tone="success" />
+          }
           title={t('savings.card.emptyTitle')}
           subtitle={t('savings.card.emptyMessage')}
           onPress={openSavings}
@@ -52,7 +54,7 @@ export function SavingsCard() {
           <FittedText>{formatHours(monthMinutes)}</FittedText>
         </Stack>
         <Illustration
-          name={goal ? getGoalIllustration(goal) : 'pig'}
+          name={goal ? getGoalIllustration(goal) : 'hourglass_not_done'}
           size={44}
         />
       </Row>

@@ -1,13 +1,12 @@
-import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { PurchasedOutcome } from '../../components/decision/PurchasedOutcome';
 import { RetainedContributionCard } from '../../components/decision/RetainedContributionCard';
 import { SkippedOutcome } from '../../components/decision/SkippedOutcome';
 import type { DecisionChoice } from '../../domain/calculation/applyDecision';
-import type { Calculation } from '../../domain/calculation/Calculation';
+import type {
+  Calculation,
+  Decision,
+} from '../../domain/calculation/Calculation';
 import {
   getDefaultWaitDayCount,
   isDecisionDue,
@@ -16,39 +15,18 @@ import {
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppActions } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useToday';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Stack } from '../../ui/Stack';
-import { SPACING } from '../../ui/tokens';
+import { useScrollOnLayout } from '../../ui/useScrollOnLayout';
+import { DecisionButtons } from './decision/DecisionButtons';
 import { DeferredOutcome } from './decision/DeferredOutcome';
-
-const DECISION_BUTTONS = [
-  {
-    decision: 'skipped',
-    labelKey: 'decision.skip',
-    icon: PiggyBank,
-    variant: 'success',
-  },
-  {
-    decision: 'deferred',
-    labelKey: 'decision.wait',
-    icon: Timer,
-    variant: 'warning',
-  },
-  {
-    decision: 'purchased',
-    labelKey: 'decision.buy',
-    icon: ShoppingBag,
-    variant: 'secondary',
-  },
-] as const;
 
 export function DecisionSection({ calculation }: { calculation: Calculation }) {
   const { t } = useTranslation();
   const today = useToday();
   const { decideCalculation } = useAppActions();
   const runAction = useActionRunner();
+  const { requestScroll, onLayout } = useScrollOnLayout();
   if (calculation.source === 'challenge') {
     return null;
   }
@@ -62,9 +40,10 @@ export function DecisionSection({ calculation }: { calculation: Calculation }) {
     runAction(() => decideCalculation(calculation.id, choice));
   const undoDecision = () => saveChoice({ decision: 'undecided' });
 
-  function selectDecision(decision: Calculation['decision']) {
+  function selectDecision(decision: Decision) {
     // Saving the same decision again would move it to today's date.
     if (decision !== currentDecision) {
+      requestScroll();
       saveChoice(
         decision === 'deferred'
           ? { decision, waitDayCount: getDefaultWaitDayCount(calculation) }
@@ -74,21 +53,12 @@ export function DecisionSection({ calculation }: { calculation: Calculation }) {
   }
 
   return (
-    <Stack>
+    <Stack onLayout={onLayout}>
       <SectionHeader title={t('decision.title')} />
-      <ButtonRow>
-        {DECISION_BUTTONS.map(({ decision, labelKey, icon, variant }) => (
-          <Button
-            key={decision}
-            label={t(labelKey)}
-            icon={icon}
-            variant={variant}
-            isSelected={decision === currentDecision}
-            onPress={() => selectDecision(decision)}
-            style={styles.button}
-          />
-        ))}
-      </ButtonRow>
+      <DecisionButtons
+        selectedDecision={currentDecision}
+        onSelect={selectDecision}
+      />
       {currentDecision === 'purchased' && (
         <PurchasedOutcome onUndo={undoDecision} />
       )}
@@ -108,8 +78,3 @@ export function DecisionSection({ calculation }: { calculation: Calculation }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the three buttons on one line on a narrow phone.
-  button: { paddingHorizontal: SPACING.xs, gap: 6 },
-});

@@ -8,7 +8,7 @@ export function NoSkipsMessage() {
   const navigation = useRootNavigation();
   return (
     <StateMessage
-      illustration="pig"
+      illustration="hourglass_not_done"
       tone="success"
       title={t('savings.empty.title')}
       message={t('savings.empty.message')}

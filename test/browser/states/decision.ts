@@ -16,7 +16,7 @@ async function pressDecision(
   await page
     .getByRole('button', { name: t(`decision.${button}`), exact: true })
     .click();
-  await scrollToCenter(page.getByTestId('decision-outcome'));
+  await page.getByTestId('decision-outcome').waitFor();
 }
 
 async function decidePrice(

@@ -2,12 +2,11 @@ import { OutcomeCard } from '../../../components/decision/OutcomeCard';
 import {
   countWaitDays,
   isDecisionDue,
-  WAIT_DAY_COUNTS,
   type DeferredCalculation,
 } from '../../../domain/calculation/deferral';
 import { useToday } from '../../../hooks/useToday';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { ChipGroup } from '../../../ui/ChipGroup';
+import { WaitSelector } from './WaitSelector';
 
 interface DeferredOutcomeProps {
   calculation: DeferredCalculation;
@@ -41,14 +40,8 @@ export function DeferredOutcome({
       }
       onUndo={onUndo}
     >
-      <ChipGroup
-        hasEqualWidths
-        label={t('decision.deferred.duration')}
-        options={WAIT_DAY_COUNTS.map(value => ({
-          value,
-          label: t('decision.deferred.days', { count: value }),
-        }))}
-        selectedValue={
+      <WaitSelector
+        selectedDayCount={
           isDue ? undefined : countWaitDays(calculation, deferredUntil)
         }
         onSelect={onSelectWait}

@@ -22,7 +22,7 @@ export function PerspectiveRow({
   onPress,
 }: PerspectiveRowProps) {
   const content = (
-    <Row accessible={!onPress} style={styles.row}>
+    <Row testID="perspective-row" accessible={!onPress} style={styles.row}>
       <Icon icon={icon} color="textSecondary" />
       <Row flex={1} canWrap justify="between" style={styles.texts}>
         <Text>{label}</Text>

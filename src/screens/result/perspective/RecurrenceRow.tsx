@@ -1,4 +1,4 @@
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { RecurrenceSheet } from '../../../components/RecurrenceSheet';
 import { calculateYearlyMinutes } from '../../../domain/calculation/calculateYearlyMinutes';
@@ -19,7 +19,7 @@ export function RecurrenceRow({ calculation }: { calculation: Calculation }) {
   return (
     <>
       <PerspectiveRow
-        icon={CalendarSync}
+        icon={CalendarDays}
         label={yearlyMinutes ? recurrenceName : t('pickers.recurrence.title')}
         value={
           yearlyMinutes

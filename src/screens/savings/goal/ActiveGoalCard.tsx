@@ -52,6 +52,7 @@ export function ActiveGoalCard({
                 : 'numericValue'
             }
             color="onHero"
+            style={styles.name}
           >
             {goal.name}
           </Text>
@@ -92,5 +93,7 @@ export function ActiveGoalCard({
 }
 
 const styles = StyleSheet.create({
+  // iOS clips the accent of a capital letter on the first line of large text.
+  name: { paddingTop: 2 },
   figures: { rowGap: 0, marginBottom: SPACING.xs },
 });

@@ -75,6 +75,6 @@ function ConfettiPiece({ index, progress }: ConfettiPieceProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { height: 120, alignItems: 'center', justifyContent: 'center' },
+  container: { height: 128, alignItems: 'center', justifyContent: 'center' },
   piece: { position: 'absolute', width: 6, height: 11, borderRadius: 2 },
 });
