@@ -9,9 +9,9 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppActions, useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
+import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/OptionSheet';
-import { SettingsGroup } from './SettingsGroup';
 import { SheetRow } from './SheetRow';
 
 const APPEARANCE_ICONS = { system: Smartphone, light: Sun, dark: Moon };
@@ -24,7 +24,7 @@ export function AppSection() {
   const runAction = useActionRunner();
 
   return (
-    <SettingsGroup title={t('settings.sections.app')}>
+    <ListGroup title={t('settings.sections.app')}>
       <SheetRow
         icon={Moon}
         title={t('settings.appearance.title')}
@@ -54,6 +54,6 @@ export function AppSection() {
         title={t('settings.about')}
         onPress={() => navigation.navigate('About')}
       />
-    </SettingsGroup>
+    </ListGroup>
   );
 }

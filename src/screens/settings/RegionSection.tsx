@@ -8,10 +8,10 @@ import { findCountry, getCountryName } from '../../data/countries';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppActions, useProfile } from '../../hooks/useAppStore';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
+import { ListGroup } from '../../ui/ListGroup';
 import { Sheet } from '../../ui/Sheet';
 import { CountryPicker } from './CountryPicker';
 import { RateRefreshRow } from './RateRefreshRow';
-import { SettingsGroup } from './SettingsGroup';
 import { SheetRow } from './SheetRow';
 
 interface RegionSectionProps {
@@ -30,7 +30,7 @@ export function RegionSection({
   const countryCurrency = findCountry(country)?.currency ?? currency;
 
   return (
-    <SettingsGroup title={t('settings.sections.region')}>
+    <ListGroup title={t('settings.sections.region')}>
       <SheetRow
         icon={Languages}
         title={t('settings.language')}
@@ -72,6 +72,6 @@ export function RegionSection({
         )}
       />
       <RateRefreshRow />
-    </SettingsGroup>
+    </ListGroup>
   );
 }

@@ -9,11 +9,11 @@ import { calculateHourlyRate } from '../../domain/profile/calculateHourlyRate';
 import type { ContractType } from '../../domain/profile/Profile';
 import { useProfile } from '../../hooks/useAppStore';
 import { useFormatter } from '../../i18n/useFormatter';
+import { ListGroup } from '../../ui/ListGroup';
 import { Sheet } from '../../ui/Sheet';
 import { FixedCostsForm } from './FixedCostsForm';
 import { HoursPerDayForm } from './HoursPerDayForm';
 import { PayForm } from './PayForm';
-import { SettingsGroup } from './SettingsGroup';
 import { SheetRow } from './SheetRow';
 import { WeeklyHoursForm } from './WeeklyHoursForm';
 
@@ -28,7 +28,7 @@ export function WorkSection({
   const rate = formatMoney(calculateHourlyRate(profile), currency);
 
   return (
-    <SettingsGroup title={t('settings.sections.work', { rate })}>
+    <ListGroup title={t('settings.sections.work', { rate })}>
       <SheetRow
         icon={Wallet}
         title={t(`settings.pay.labels.${profile.payPeriod}`)}
@@ -99,6 +99,6 @@ export function WorkSection({
           </FormSheet>
         )}
       />
-    </SettingsGroup>
+    </ListGroup>
   );
 }
