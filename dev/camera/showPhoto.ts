@@ -3,9 +3,9 @@ import { resetCanvas } from './resetCanvas';
 const FRAME_WIDTH = 900;
 const FRAME_HEIGHT = 1200;
 /** The photo's short side and centre, chosen so that it fills the Scanner's viewfinder. */
-const PHOTO_SIZE = 540;
-const PHOTO_CENTER_Y = 520;
-const EDGE_BLUR = 10;
+const PHOTO_SIZE = 490;
+const PHOTO_CENTER_Y = 525;
+const EDGE_BLUR = 5;
 
 /** Draws a still photo as a camera would see it: at the viewfinder, fading into a blurred copy. */
 export async function showPhoto(

@@ -6,6 +6,7 @@ import {
   applyConvolution,
   applySpatialMean,
   applyUnary,
+  createVector,
   createWeights,
 } from '../tflite/operators';
 import type { TfjsConstant, TfjsNode } from './readTfjsGraph';
@@ -61,10 +62,9 @@ function convertConvolution(node: TfjsNode, input: GraphTensor): GraphTensor {
 function convertNormalization(node: TfjsNode, input: GraphTensor): GraphTensor {
   const broadcastNode = getElement(node.inputs, 1);
   const { data } = getConstant(broadcastNode, 0);
-  const shape = [data.length];
   return node.operation === 'Sub'
-    ? applyBinary('ADD', input, { shape, data: data.map(value => -value) })
-    : applyBinary('MUL', input, { shape, data: data.map(value => 1 / value) });
+    ? applyBinary('ADD', input, createVector(data.map(value => -value)))
+    : applyBinary('MUL', input, createVector(data.map(value => 1 / value)));
 }
 
 function convertNode(

@@ -16,7 +16,7 @@ const OPERATORS = {
   LOG: { builtinCode: 73, version: 1, optionsType: 0 },
 };
 
-export interface Layer {
+interface Layer {
   kernel: GraphTensor;
   bias: GraphTensor;
 }
@@ -35,6 +35,10 @@ function applyOperator(
 
 export function countElements(shape: number[]): number {
   return shape.reduce((product, size) => product * size, 1);
+}
+
+export function createVector(values: ArrayLike<number>): GraphTensor {
+  return { shape: [values.length], data: Float32Array.from(values) };
 }
 
 /** Stores `values` as float16, which halves the file. The runtime expands them once, on load. */
@@ -79,10 +83,16 @@ export function applySpatialMean(input: GraphTensor): GraphTensor {
 
 export function applyFullyConnected(
   input: GraphTensor,
-  { kernel, bias }: Layer,
+  weightRows: Float32Array[],
+  biases: Iterable<number>,
 ): GraphTensor {
-  const shape = [1, ...bias.shape];
-  return applyOperator('FULLY_CONNECTED', [input, kernel, bias], shape);
+  const rowCount = weightRows.length;
+  const kernel = createWeights(
+    [rowCount, countElements(input.shape)],
+    weightRows.flatMap(row => [...row]),
+  );
+  const bias = createWeights([rowCount], biases);
+  return applyOperator('FULLY_CONNECTED', [input, kernel, bias], [1, rowCount]);
 }
 
 /** Convolves with SAME padding. */
