@@ -1,4 +1,8 @@
-import { StyleSheet, type AccessibilityProps } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type AccessibilityProps,
+} from 'react-native';
 import type { Calculation } from '../domain/calculation/Calculation';
 import { toLocalDate, type LocalDate } from '../domain/dates/LocalDate';
 import { getEffectiveTime } from '../domain/stats/getEffectiveTime';
@@ -6,12 +10,14 @@ import { useToday } from '../hooks/useToday';
 import type { Formatter } from '../i18n/createFormatter';
 import { useFormatter } from '../i18n/useFormatter';
 import { useRootNavigation } from '../navigation/routes';
+import { estimateTextWidth } from '../ui/estimateTextWidth';
 import { IllustrationTile } from '../ui/IllustrationTile';
 import { PressableScale } from '../ui/PressableScale';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { SPACING } from '../ui/tokens';
+import { TEXT_VARIANTS } from '../ui/typography';
 import { CalculationBadge } from './CalculationBadge';
 import { describeCalculation } from './describeCalculation';
 
@@ -59,9 +65,17 @@ export function CalculationRow({
   const formatter = useFormatter();
   const navigation = useRootNavigation();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { t, language, formatWorkTime } = formatter;
   const { id, category, minutes, profileSnapshot } = calculation;
   const { name, illustration } = describeCalculation(calculation, language);
+  const title =
+    name ?? t(category ? `categories.${category}` : 'history.unnamed');
+  // The work time moves to its own line before it would split a word of the title.
+  const longestWordWidth =
+    Math.max(...title.split(' ').map(estimateTextWidth)) *
+    TEXT_VARIANTS.bodyStrong.size *
+    fontScale;
 
   return (
     <PressableScale
@@ -79,8 +93,12 @@ export function CalculationRow({
           gap="sm"
           style={styles.line}
         >
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-            {name ?? t(category ? `categories.${category}` : 'history.unnamed')}
+          <Text
+            variant="bodyStrong"
+            numberOfLines={2}
+            style={[styles.title, { flexBasis: longestWordWidth }]}
+          >
+            {title}
           </Text>
           <Text variant="bodyStrong">
             {formatWorkTime(minutes, profileSnapshot)}
@@ -106,6 +124,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   line: { rowGap: 2, marginVertical: 1 },
-  // The work time moves to its own line when it would leave the name less than this basis.
-  name: { flexGrow: 1, flexBasis: '40%' },
+  title: { flexGrow: 1 },
 });

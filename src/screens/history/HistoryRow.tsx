@@ -19,7 +19,7 @@ interface HistoryRowProps {
   setOpenRowId: Dispatch<SetStateAction<string | undefined>>;
 }
 
-export const HistoryRow = memo(function HistoryRow({
+function DeletableRow({
   calculation,
   isFirst,
   isLast,
@@ -64,7 +64,9 @@ export const HistoryRow = memo(function HistoryRow({
       </SwipeToDelete>
     </ListGroupItem>
   );
-});
+}
+
+export const HistoryRow = memo(DeletableRow);
 
 const styles = StyleSheet.create({
   divider: { marginHorizontal: SPACING.lg },

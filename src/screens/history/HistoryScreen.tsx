@@ -7,10 +7,7 @@ import { HistoryHeader } from './HistoryHeader';
 import { HistoryList } from './HistoryList';
 import { useHistoryFilter } from './useHistoryFilter';
 
-const HistoryContent = memo(function HistoryContent({
-  visibleCalculations,
-  hiddenCount,
-}: VisibleHistory) {
+function HistoryContent({ visibleCalculations, hiddenCount }: VisibleHistory) {
   const filter = useHistoryFilter();
   return (
     <Screen
@@ -25,13 +22,16 @@ const HistoryContent = memo(function HistoryContent({
       />
     </Screen>
   );
-});
+}
+
+// A save on another screen leaves these props unchanged, so the hidden tab skips its content.
+const MemoizedHistoryContent = memo(HistoryContent);
 
 export function HistoryScreen() {
   const history = useVisibleCalculations();
   return history.visibleCalculations.length === 0 ? (
     <EmptyTabScreen tab="history" illustration="receipt" />
   ) : (
-    <HistoryContent {...history} />
+    <MemoizedHistoryContent {...history} />
   );
 }

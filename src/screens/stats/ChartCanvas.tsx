@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTheme } from '../../ui/useTheme';
@@ -12,12 +12,15 @@ export function ChartCanvas({
   children: ReactNode;
 }) {
   const { direction } = useTheme();
+  // On a phone, shapes with percentages keep their cached paths until the `width` prop changes.
+  const [width, setWidth] = useState(0);
   return (
     <View
       aria-hidden
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.canvas, direction === 'rtl' && styles.mirrored]}
     >
-      <Svg width="100%" height={height}>
+      <Svg width={width} height={height}>
         {children}
       </Svg>
     </View>

@@ -8,8 +8,14 @@ import type { ChartPoint } from './createChartLayout';
 
 export const TOOLTIP_HEIGHT = 24;
 
-/** Two spacers split the free width in the ratio of the point's position, so it never overflows. */
-export function ChartTooltip({ point }: { point: ChartPoint }) {
+interface ChartTooltipProps {
+  point: ChartPoint;
+  /** 0 for the first point and 1 for the last. */
+  position: number;
+}
+
+/** Two spacers split the free width in the ratio of `position`, so it never overflows. */
+export function ChartTooltip({ point, position }: ChartTooltipProps) {
   const { formatShortDuration } = useFormatter();
   const styles = useStyles();
   return (
@@ -18,13 +24,13 @@ export function ChartTooltip({ point }: { point: ChartPoint }) {
       gap="none"
       style={[styles.track, { top: point.y - TOOLTIP_HEIGHT - SPACING.sm }]}
     >
-      <View style={{ flexGrow: point.xPercent }} />
+      <View style={{ flexGrow: position }} />
       <View testID="chart-tooltip" style={styles.tooltip}>
         <Text variant="microStrong" color="onInverseSurface">
           {formatShortDuration(point.minutes)}
         </Text>
       </View>
-      <View style={{ flexGrow: 100 - point.xPercent }} />
+      <View style={{ flexGrow: 1 - position }} />
     </Row>
   );
 }

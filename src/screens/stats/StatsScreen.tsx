@@ -19,11 +19,7 @@ import { WeeklyTotalChart } from './WeeklyTotalChart';
 
 const MONDAY = 1;
 
-const StatsContent = memo(function StatsContent({
-  calculations,
-}: {
-  calculations: Calculation[];
-}) {
+function StatsContent({ calculations }: { calculations: Calculation[] }) {
   const { t } = useTranslation();
   const today = useToday();
   const { country } = useProfile();
@@ -55,13 +51,16 @@ const StatsContent = memo(function StatsContent({
       <DecisionSplitCard stats={stats} />
     </Screen>
   );
-});
+}
+
+// A save on another screen leaves these props unchanged, so the hidden tab skips its content.
+const MemoizedStatsContent = memo(StatsContent);
 
 export function StatsScreen() {
   const calculations = useFocusedCalculations();
   return calculations.length === 0 ? (
     <EmptyTabScreen tab="stats" illustration="bar_chart" />
   ) : (
-    <StatsContent calculations={calculations} />
+    <MemoizedStatsContent calculations={calculations} />
   );
 }

@@ -34,7 +34,7 @@ interface WeekChartProps {
   series: ComponentType<SeriesProps>;
   /** The chart's content in words. */
   summary: string;
-  /** Shown between the title and the plot. */
+  /** Shown between the plot and `summary`. */
   children?: ReactNode;
 }
 
@@ -50,11 +50,12 @@ export function WeekChart({
   const formatter = useFormatter();
   const { t, formatDate, formatHours } = formatter;
   const { colors } = useTheme();
-  const [selectedIndex, setSelectedIndex] = useState(weeks.length - 1);
+  const lastIndex = weeks.length - 1;
+  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
   const layout = createChartLayout(weeks, metric);
   const selectedPoint = layout.points[selectedIndex];
   const labelledWeeks = weeks.filter((_, index) =>
-    [0, weeks.length / 2, weeks.length - 1].includes(index),
+    [0, weeks.length / 2, lastIndex].includes(index),
   );
 
   return (
@@ -63,7 +64,6 @@ export function WeekChart({
         title={title}
         detail={selectedPoint && formatWeekRange(selectedPoint.week, formatter)}
       />
-      {children}
       <Row gap="sm" align="start" style={styles.plot}>
         <ValueAxis layout={layout} />
         <Stack flex={1} gap="none">
@@ -87,7 +87,12 @@ export function WeekChart({
               </Text>
             ))}
           </Row>
-          {selectedPoint && <ChartTooltip point={selectedPoint} />}
+          {selectedPoint && (
+            <ChartTooltip
+              point={selectedPoint}
+              position={selectedIndex / lastIndex}
+            />
+          )}
           <Row
             role="radiogroup"
             aria-label={title}
@@ -109,6 +114,7 @@ export function WeekChart({
           </Row>
         </Stack>
       </Row>
+      {children}
       <Text variant="caption" color="textSecondary">
         {layout.hasOutlier ? `${summary} ${t('stats.outlier')}` : summary}
       </Text>
