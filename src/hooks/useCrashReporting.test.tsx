@@ -131,7 +131,7 @@ describe('a fatal error', () => {
     await pressButton('Privacy and crash reports');
 
     await fireEventAsync(
-      screen.getByRole('switch', { name: 'Allow crash reports' }),
+      screen.getByLabelText('Allow crash reports'),
       'valueChange',
       false,
     );
