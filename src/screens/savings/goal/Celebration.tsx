@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { CHART_COLORS } from '../../../ui/colors';
 import { Illustration } from '../../../ui/Illustration';
+import { SpringIn } from '../../../ui/SpringIn';
 
 const PIECE_COUNT = 20;
 const PIECE_COLORS = [
@@ -29,18 +30,15 @@ export function Celebration() {
   useEffect(() => {
     progress.set(withSpring(1, SPRING_CONFIG));
   }, [progress]);
-  const trophyStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: progress.get() }],
-  }));
 
   return (
     <View aria-hidden style={styles.container}>
       {Array.from({ length: PIECE_COUNT }, (_, index) => (
         <ConfettiPiece key={index} index={index} progress={progress} />
       ))}
-      <Animated.View style={trophyStyle}>
+      <SpringIn>
         <Illustration name="trophy" size={88} />
-      </Animated.View>
+      </SpringIn>
     </View>
   );
 }
