@@ -28,6 +28,27 @@ const EXTRA_SYMBOLS: Record<string, string[]> = {
   MAD: ['DH'],
 };
 
+/** Replacements for CLDR names that are misspelt or out of date. */
+const CURRENCY_NAME_OVERRIDES: Partial<
+  Record<Language, Record<string, string>>
+> = {
+  en: { GYD: 'Guyanese Dollar', XCG: 'Caribbean Guilder' },
+  fr: { BTN: 'Ngultrum bhoutanais', ERN: 'Nakfa érythréen' },
+  ar: {
+    INR: 'روبية هندية',
+    LBP: 'ليرة لبنانية',
+    NPR: 'روبية نيبالية',
+    PKR: 'روبية باكستانية',
+  },
+  de: {
+    BYN: 'Belarussischer Rubel',
+    SZL: 'Eswatinischer Lilangeni',
+    ZMW: 'Sambischer Kwacha',
+  },
+  ja: { SZL: 'エスワティニ リランゲニ' },
+  pt: { PEN: 'Sol peruano' },
+};
+
 const countryCodes = REGION_CODES.filter(
   code =>
     !UNINHABITED_REGIONS.includes(code) && !NON_ISO_REGIONS.includes(code),
@@ -89,7 +110,10 @@ function buildCountryNames(language: Language) {
 function buildCurrencyNames(language: Language) {
   const texts = readCurrencyTexts(language);
   return buildTable(currencyCodes, code => {
-    const name = texts[code]?.displayName ?? code;
+    const name =
+      CURRENCY_NAME_OVERRIDES[language]?.[code] ??
+      texts[code]?.displayName ??
+      code;
     return name.charAt(0).toUpperCase() + name.slice(1);
   });
 }

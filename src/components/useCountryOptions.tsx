@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { COUNTRY_CODES, findCountry, getCountryName } from '../data/countries';
+import {
+  COUNTRY_CODES,
+  findCountry,
+  getCountryName,
+  getCountrySearchTexts,
+} from '../data/countries';
 import { searchItems } from '../domain/search/searchItems';
 import { sortByName } from '../i18n/sortByName';
 import { useFormatter } from '../i18n/useFormatter';
@@ -21,15 +26,11 @@ export function useCountryOptions(
     ...sortedCountries,
   ]);
 
-  function getSearchTexts(country: string): string[] {
-    return [
-      getCountryName(country, language),
-      getCountryName(country, 'en'),
-      country,
-    ];
-  }
+  const matches = searchItems([...countries], query, country =>
+    getCountrySearchTexts(country, language),
+  );
 
-  return searchItems([...countries], query, getSearchTexts).map(country => {
+  return matches.map(country => {
     const section = suggestedCountries.includes(country) ? 'suggested' : 'all';
     return {
       value: country,

@@ -1,6 +1,12 @@
 import { LANGUAGES } from '../domain/Language';
 import { getDefaultWeeklyHours } from '../domain/profile/getDefaultWeeklyHours';
-import { COUNTRY_CODES, findCountry, getCountryName } from './countries';
+import { searchItems } from '../domain/search/searchItems';
+import {
+  COUNTRY_CODES,
+  findCountry,
+  getCountryName,
+  getCountrySearchTexts,
+} from './countries';
 import { CURRENCY_CODES } from './currencies';
 
 it.each([
@@ -44,4 +50,16 @@ it.each(LANGUAGES)('names every country in %s', language => {
   expect(
     COUNTRY_CODES.filter(code => getCountryName(code, language) === code),
   ).toEqual([]);
+});
+
+it.each([
+  ['UK', 'en', 'GB'],
+  ['usa', 'de', 'US'],
+  ['ニホン', 'ja', 'JP'],
+])('finds the alias %s in %s as %s', (query, language, expectedCode) => {
+  expect(
+    searchItems(COUNTRY_CODES, query, code =>
+      getCountrySearchTexts(code, language),
+    ),
+  ).toContain(expectedCode);
 });

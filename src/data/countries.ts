@@ -33,3 +33,25 @@ export function findCountry(code: string): Country | undefined {
 export function getCountryName(code: string, language: Language): string {
   return NAMES[language][code] ?? code;
 }
+
+const ALIASES: Record<string, string[]> = {
+  AE: ['UAE', 'Dubai'],
+  GB: ['UK', 'Great Britain', 'England', 'Großbritannien', 'بريطانيا'],
+  JP: ['にほん', 'にっぽん'],
+  NL: ['Holland'],
+  SA: ['KSA'],
+  US: ['USA', 'EEUU', 'EUA', 'أمريكا'],
+};
+
+/** Returns every text by which a user of `language` may search for the country. */
+export function getCountrySearchTexts(
+  code: string,
+  language: Language,
+): string[] {
+  return [
+    getCountryName(code, language),
+    getCountryName(code, 'en'),
+    code,
+    ...(ALIASES[code] ?? []),
+  ];
+}

@@ -46,7 +46,7 @@ export function createDurationFormatter(
     const workTime = toWorkTime(minutes, schedule);
     const quantity = formatQuantity(workTime);
     return workTime.unit === 'years'
-      ? `${APPROXIMATION_SIGN} ${quantity}`
+      ? t('units.approximationPrefix') + quantity
       : quantity;
   }
 
