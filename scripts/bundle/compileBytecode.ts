@@ -19,6 +19,8 @@ export function compileBytecode(bundlePath: string): string | undefined {
   execFileSync(path.join(COMPILER_DIRECTORY, compilerPath), [
     '-O',
     '-w',
+    // Moves debug information out of the bytecode, as Gradle does by default and ios/.xcode.env asks.
+    '-output-source-map',
     '-emit-binary',
     '-out',
     bytecodePath,
