@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { describeCalculation } from '../../components/describeCalculation';
 import type {
   Calculation,
@@ -35,18 +35,19 @@ export function useHistoryFilter() {
   const [source, setSource] = useState<SourceFilter>('all');
   // `undefined` while the search field is closed.
   const [query, setQuery] = useState<string>();
-  const deferredQuery = useDeferredValue(query ?? '');
+  // Not deferred: FlashList stores its data during render, and throws if that render is interrupted.
+  const queryText = query ?? '';
 
   const createPredicate = useMemo(
     () => createLocalizedSearch(formatter),
     [formatter],
   );
   const isMatch = useMemo(() => {
-    const matchesQuery = createPredicate(deferredQuery);
+    const matchesQuery = createPredicate(queryText);
     return (calculation: Calculation) =>
       (source === 'all' || calculation.source === source) &&
       matchesQuery(calculation);
-  }, [createPredicate, deferredQuery, source]);
+  }, [createPredicate, queryText, source]);
 
   function resetFilter() {
     setSource('all');
