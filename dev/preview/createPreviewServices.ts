@@ -1,4 +1,4 @@
-import { loadAppData } from '../../src/storage/loadAppData';
+import { parseAppData } from '../../src/storage/parseAppData';
 import { createPreviewCamera } from '../camera/createPreviewCamera';
 import { createFakeAdSlot } from '../fakes/createFakeAdSlot';
 import { createFakeClock } from '../fakes/createFakeClock';
@@ -14,9 +14,9 @@ export async function createPreviewServices(settings: PreviewSettings) {
   const now = new Date(settings.time ?? Date.now());
   const clock = createFakeClock(now, { isRunning: true });
   const storage = createPreviewStorage(settings, now);
-  const loadResult = await loadAppData(storage, now);
-  const entitlement =
-    loadResult.status === 'loaded' ? loadResult.data.entitlement : undefined;
+  const { entitlement } = parseAppData(
+    await storage.getMany(['entitlement']),
+  ).data;
 
   const fakes = createSharedFakes(clock, entitlement);
   const browserLocale = new Intl.Locale(
