@@ -13,10 +13,11 @@ import { useRootNavigation } from '../navigation/routes';
 import type { CalculationInput } from '../store/prepareCalculation';
 import { useActionRunner } from './useActionRunner';
 import { useAppActions, useAppStore, useProfile } from './useAppStore';
+import { useRevalidation } from './useRevalidation';
 import { useToday } from './useToday';
 
 /** The form behind every price field: validation, the live work time, and saving the entry. */
-export function usePriceForm(initialText = '') {
+export function usePriceForm() {
   const formatter = useFormatter();
   const navigation = useRootNavigation();
   const today = useToday();
@@ -46,8 +47,9 @@ export function usePriceForm(initialText = '') {
   );
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { price: initialText },
+    defaultValues: { price: '' },
   });
+  useRevalidation(form, schema);
   const price = schema.safeParse(useWatch({ control: form.control })).data
     ?.price;
 

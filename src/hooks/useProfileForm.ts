@@ -12,6 +12,7 @@ import {
   type ProfileFormOutput,
 } from '../i18n/profileForm';
 import { useFormatter } from '../i18n/useFormatter';
+import { useRevalidation } from './useRevalidation';
 
 export type ProfileFormControl = Control<
   ProfileFormInput,
@@ -33,6 +34,7 @@ export function useProfileForm(
     resolver: zodResolver(schema),
     defaultValues: toProfileFormInput(formatter, currency, initialValues),
   });
+  useRevalidation(form, schema);
   const values = schema.safeParse(useWatch({ control: form.control })).data;
   const preview: ProfileSnapshot | undefined = values && {
     ...values,

@@ -7,10 +7,15 @@ import {
 import {
   convertPrice,
   openCurrencyPicker,
+  selectCurrency,
   typePrice,
 } from '../../../test/support/convertPrice';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton, pressRadio } from '../../../test/support/userActions';
+import {
+  openSettings,
+  pressButton,
+  pressRadio,
+} from '../../../test/support/userActions';
 import * as tabHeaderModule from '../../ui/TabHeader';
 
 const RATES_FAILED_MESSAGE = "Couldn't update the exchange rates.";
@@ -81,6 +86,39 @@ describe('the price field', () => {
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByTestId('price-input')).toHaveProp('value', text);
+  });
+
+  it('shows no error for the unfinished price that follows a conversion', async () => {
+    await renderApp();
+    await convertPrice('150');
+    await pressButton('Back');
+
+    await typePrice('0.');
+
+    expect(screen.queryByText(/^Enter an amount/)).not.toBeOnTheScreen();
+  });
+
+  it('drops the error about another currency once that currency is selected', async () => {
+    await renderApp();
+    await convertPrice('$20');
+
+    await selectCurrency('USD');
+
+    expect(screen.queryByText(/another currency/)).not.toBeOnTheScreen();
+  });
+
+  it('translates its error after a change of language', async () => {
+    await renderApp();
+    await convertPrice('');
+    await openSettings();
+    await pressButton(/^Language/);
+
+    await pressRadio('Deutsch');
+    await pressButton('Zurück');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Gib einen Betrag ein.',
+    );
   });
 });
 

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { createGoal } from '../../../dev/fixtures/createGoal';
+import { selectCurrency } from '../../../test/support/convertPrice';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   pressButton,
@@ -9,14 +11,18 @@ import {
 
 const STEP_INDEXES = { language: 0, country: 1, contract: 2, pay: 3 };
 
+async function advanceToStep(step) {
+  for (let index = 0; index < STEP_INDEXES[step]; index += 1) {
+    await pressButton(/^(Continue|Weiter)$/);
+  }
+}
+
 async function renderStep(step, device = {}) {
   const app = await renderApp({
     fixture: 'fresh',
     configureFakes: fakes => Object.assign(fakes.device, device),
   });
-  for (let index = 0; index < STEP_INDEXES[step]; index += 1) {
-    await pressButton(/^(Continue|Weiter)$/);
-  }
+  await advanceToStep(step);
   return app;
 }
 
@@ -107,6 +113,16 @@ describe('pay step', () => {
     expect((await app.readStoredData()).profile).toBeNull();
   });
 
+  it('drops the error about another currency once that currency is selected', async () => {
+    await renderStep('pay');
+    await typeInField('Net monthly salary', '$3000');
+    await pressButton('Start converting');
+
+    await selectCurrency('USD');
+
+    expect(screen.queryByText(/another currency/)).not.toBeOnTheScreen();
+  });
+
   it('keeps the form after a failed save', async () => {
     const app = await renderStep('pay');
     await typeInField('Net monthly salary', '3000');
@@ -156,11 +172,36 @@ describe('going back', () => {
 
   it('keeps a chosen currency after a change of country', async () => {
     await renderStep('pay');
-    await pressButton('Currency, EUR');
-    await typeInField('Search currencies', 'USD');
-    await pressRadio(/USD/);
+    await selectCurrency('USD');
     await changeCountryFromPayStep('Switzerland');
 
     expect(screen.getByLabelText('Currency, USD')).toBeOnTheScreen();
+  });
+});
+
+describe('after a damaged profile, with a goal in GBP', () => {
+  async function renderPayStep() {
+    await renderApp({
+      data: { savingsGoal: createGoal([400], { currency: 'GBP' }) },
+      configureFakes: ({ storage }) => (storage.values.profile = '{"id'),
+    });
+    await pressButton('Continue');
+    await advanceToStep('pay');
+  }
+
+  it('preselects the currency of the goal', async () => {
+    await renderPayStep();
+
+    expect(screen.getByLabelText('Currency, GBP')).toBeOnTheScreen();
+  });
+
+  it('keeps the goal in GBP when the pay is entered in JPY', async () => {
+    await renderPayStep();
+    await selectCurrency('JPY');
+    await typeInField('Net monthly salary', '300000');
+
+    await pressButton('Start converting');
+
+    expect(await screen.findByText('£400 of £1,200')).toBeOnTheScreen();
   });
 });

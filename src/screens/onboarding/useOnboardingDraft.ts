@@ -40,8 +40,6 @@ export function useOnboardingDraft() {
   const prefilledHoursText = useRef(form.getValues('weeklyHours'));
 
   function preparePayStep() {
-    // Earlier messages may be in another language or about another currency.
-    form.clearErrors();
     if (form.getValues('weeklyHours') === prefilledHoursText.current) {
       prefilledHoursText.current = formatNumberInput(defaultWeeklyHours);
       form.setValue('weeklyHours', prefilledHoursText.current);
