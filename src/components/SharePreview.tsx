@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useActionRunner } from '../hooks/useActionRunner';
 import { useServices } from '../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -20,9 +21,10 @@ export function SharePreview({ text, onShared, children }: SharePreviewProps) {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { showToast } = useToast();
+  const runAction = useActionRunner();
 
   function shareText() {
-    sharing
+    return sharing
       .shareText(text)
       .then(onShared, () =>
         showToast({ message: t('app.shareFailed'), tone: 'danger' }),
@@ -35,7 +37,11 @@ export function SharePreview({ text, onShared, children }: SharePreviewProps) {
         <Text selectable>{text}</Text>
       </Card>
       {children}
-      <Button icon={Share} label={t('app.shareText')} onPress={shareText} />
+      <Button
+        icon={Share}
+        label={t('app.shareText')}
+        onPress={() => runAction(shareText)}
+      />
     </Stack>
   );
 }

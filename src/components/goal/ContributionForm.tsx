@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { SavingsGoal } from '../../domain/goal/SavingsGoal';
@@ -34,6 +35,7 @@ export function ContributionForm({
   const { addGoalContribution } = useAppActions();
   const { playHapticEffect } = useHaptics();
   const runAction = useActionRunner();
+  const isSaved = useRef(false);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({ amount: createAmountSchema(formatter, goal.currency) }),
@@ -49,7 +51,12 @@ export function ContributionForm({
   const saveContribution = () =>
     runAction(
       handleSubmit(async ({ amount }) => {
+        // The form stays mounted while its sheet closes, where a double tap would add the amount again.
+        if (isSaved.current) {
+          return;
+        }
         await addGoalContribution({ amount, calculationId });
+        isSaved.current = true;
         playHapticEffect('success');
         onSaved();
       }),

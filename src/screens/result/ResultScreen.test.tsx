@@ -104,6 +104,19 @@ describe('Share', () => {
     ]);
   });
 
+  it('opens one system share sheet after a double tap', async () => {
+    const app = await renderResult();
+    const shareText = jest
+      .spyOn(app.sharing, 'shareText')
+      .mockReturnValue(new Promise(() => {}));
+    await pressButton('Share');
+
+    await pressButton('Share this text');
+    await pressButton('Share this text');
+
+    expect(shareText).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a failure of the system share sheet', async () => {
     const app = await renderResult();
     app.sharing.outcome = 'error';
