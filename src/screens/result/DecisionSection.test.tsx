@@ -38,6 +38,19 @@ describe('DecisionSection', () => {
     });
   });
 
+  it('keeps the end of a wait whose length is pressed again', async () => {
+    const app = await renderStoredResult({
+      decision: 'deferred',
+      deferredUntil: '2027-01-12',
+    });
+
+    await pressRadio('7 days');
+
+    expect(await readStoredEntry(app)).toMatchObject({
+      deferredUntil: '2027-01-12',
+    });
+  });
+
   it('starts a new wait after one has ended', async () => {
     const app = await renderStoredResult({
       decision: 'deferred',

@@ -23,6 +23,16 @@ export function DeferredOutcome({
   const { t, formatDate } = useFormatter();
   const isDue = isDecisionDue(calculation, useToday());
   const { deferredUntil } = calculation;
+  const selectedDayCount = isDue
+    ? undefined
+    : countWaitDays(calculation, deferredUntil);
+
+  function selectWait(dayCount: number) {
+    // Saving the same length again would restart the wait from today.
+    if (dayCount !== selectedDayCount) {
+      onSelectWait(dayCount);
+    }
+  }
 
   return (
     <OutcomeCard
@@ -40,12 +50,7 @@ export function DeferredOutcome({
       }
       onUndo={onUndo}
     >
-      <WaitSelector
-        selectedDayCount={
-          isDue ? undefined : countWaitDays(calculation, deferredUntil)
-        }
-        onSelect={onSelectWait}
-      />
+      <WaitSelector selectedDayCount={selectedDayCount} onSelect={selectWait} />
     </OutcomeCard>
   );
 }
