@@ -1,11 +1,21 @@
 import { createTestServices } from '../support/createTestServices';
 import { launchStore } from '../support/launchStore';
-import { STORE_OPERATIONS } from './storeOperations';
+import { OTHER_ACTION_NAMES, STORE_OPERATIONS } from './storeOperations';
 
 async function launchActiveStore() {
   const services = createTestServices({ fixture: 'active' });
   return { services, store: await launchStore(services) };
 }
+
+it('has an operation for each store action', async () => {
+  const { store } = await launchActiveStore();
+
+  const missingNames = Object.keys(store.actions).filter(
+    name => !(name in STORE_OPERATIONS) && !OTHER_ACTION_NAMES.includes(name),
+  );
+
+  expect(missingNames).toEqual([]);
+});
 
 describe.each(Object.entries(STORE_OPERATIONS))('%s', (_, runOperation) => {
   it('writes one batch', async () => {

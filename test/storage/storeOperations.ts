@@ -17,7 +17,7 @@ export const STORE_OPERATIONS = {
   changeCurrency: store =>
     store.actions.updateProfile(
       { currency: 'JPY', payAmount: 480_000 },
-      { targetAmount: 190_000, savedAmount: 65_000 },
+      { targetAmount: 190_000, savedAmount: 65_000, minorUnits: 0 },
     ),
   setAppearance: store => store.actions.setAppearance('dark'),
   addCalculation: store =>
@@ -42,6 +42,12 @@ export const STORE_OPERATIONS = {
       decision: 'deferred',
       waitDayCount: 3,
     }),
+  restoreDecision: store =>
+    store.actions.restoreDecision({
+      ...store.getState().calculations[0],
+      decision: 'deferred',
+      deferredUntil: '2027-01-12',
+    }),
   replacePhrase: store => store.actions.replacePhrase(getNewestId(store)),
   deleteCalculation: store =>
     store.actions.deleteCalculation(getNewestId(store)),
@@ -55,6 +61,7 @@ export const STORE_OPERATIONS = {
       targetAmount: 700,
     }),
   completeGoal: store => store.actions.completeGoal(),
+  reopenGoal: store => store.actions.reopenGoal(),
   removeGoal: store => store.actions.removeGoal(),
   addGoalContribution: store =>
     store.actions.addGoalContribution({ amount: 40 }),
@@ -85,3 +92,19 @@ export const STORE_OPERATIONS = {
     store.actions.storeCrashReport(createCrashReport(new TypeError())),
   deleteAllData: store => store.actions.deleteAllData(),
 };
+
+/** The actions that do not always write one batch and reject when it fails. */
+export const OTHER_ACTION_NAMES = [
+  'buyPremium',
+  'dismissDamageNotice',
+  'hydrate',
+  'refreshRates',
+  'refreshRatesIfDue',
+  'resetUnreadableData',
+  'restorePurchases',
+  'saveEntitlement',
+  'sendCrashReport',
+  'setDraftLocale',
+  'takePendingCrashReport',
+  'verifyEntitlement',
+];

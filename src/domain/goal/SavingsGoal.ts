@@ -11,7 +11,10 @@ export interface GoalContribution {
   createdAt: Timestamp;
 }
 
-/** Amounts are in `currency`, which follows the profile currency. */
+/**
+ * Amounts are in `currency`. It follows the profile currency, except that onboarding after a damaged
+ * profile may choose another, so compare the two before combining their amounts.
+ */
 export interface SavingsGoal {
   kind: GoalKind;
   name: string;

@@ -8,10 +8,23 @@ it('scales each contribution to the new currency', () => {
     changeGoalCurrency(createGoal([100, 300]), 'JPY', {
       targetAmount: 200_000,
       savedAmount: 64_000,
+      minorUnits: 0,
     }),
   ).toEqual(
     createGoal([16_000, 48_000], { currency: 'JPY', targetAmount: 200_000 }),
   );
+});
+
+it('rounds each contribution to the minor units of the new currency', () => {
+  const goal = changeGoalCurrency(createGoal([1, 1, 1]), 'JPY', {
+    targetAmount: 200_000,
+    savedAmount: 500,
+    minorUnits: 0,
+  });
+
+  expect(goal.contributions.map(({ amount }) => amount)).toEqual([
+    167, 166, 167,
+  ]);
 });
 
 it.each([[[]], [[100, 300]]])(
@@ -20,6 +33,7 @@ it.each([[[]], [[100, 300]]])(
     const goal = changeGoalCurrency(createGoal(amounts), 'USD', {
       targetAmount: 1300,
       savedAmount: 0,
+      minorUnits: 2,
     });
 
     expect(goal.contributions).toEqual([]);
@@ -39,6 +53,7 @@ it('makes the contributions add up to savedAmount', () => {
         const goal = changeGoalCurrency(createGoal(amounts), 'USD', {
           targetAmount: 1300,
           savedAmount,
+          minorUnits: 2,
         });
 
         expect(getGoalProgress(goal).savedAmount).toBe(savedAmount);

@@ -36,6 +36,7 @@ export function useCurrencyAmountsForm(
   const runAction = useActionRunner();
   const nextProfile = { ...profile, ...changes };
   const { currency } = nextProfile;
+  const minorUnits = getMinorUnits(currency);
   const goalSavedAmount = goal ? getGoalProgress(goal).savedAmount : 0;
 
   // The user reviews each amount, so the bundled rates are good enough when there is no cache.
@@ -54,7 +55,6 @@ export function useCurrencyAmountsForm(
     if (!amount) {
       return '';
     }
-    const minorUnits = getMinorUnits(currency);
     const smallestAmount = 10 ** -minorUnits;
     const roundedAmount = roundToFractionDigits(
       convertAmount(amount, sourceCurrency).amount,
@@ -90,7 +90,7 @@ export function useCurrencyAmountsForm(
   const submitForm = form.handleSubmit(
     ({ targetAmount, savedAmount = 0, ...values }) => {
       const goalAmounts = targetAmount
-        ? { targetAmount, savedAmount }
+        ? { targetAmount, savedAmount, minorUnits }
         : undefined;
       return runAction(() =>
         updateProfile({ ...changes, ...values }, goalAmounts).then(onSaved),

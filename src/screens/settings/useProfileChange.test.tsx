@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createGoal } from '../../../dev/fixtures/createGoal';
+import { selectCurrency } from '../../../test/support/convertPrice';
 import { renderSettings } from '../../../test/support/renderSettings';
 import {
   pressButton,
@@ -113,23 +114,21 @@ describe('change of country or contract', () => {
 });
 
 describe('change of currency', () => {
-  async function renderDollarForm() {
+  async function renderDollarForm(savingsGoal = createGoal([400])) {
     const app = await renderSettings(
       { monthlyFixedCosts: 1800 },
       {
-        data: { savingsGoal: createGoal([400]) },
+        data: { savingsGoal },
         configureFakes: fakes => {
           fakes.ratesSource.response = {
             base: 'EUR',
             date: '2027-01-09',
-            rates: { USD: 1.08 },
+            rates: { USD: 1.08, GBP: 0.9 },
           };
         },
       },
     );
-    await pressButton(/^Currency/);
-    await typeInField('Search currencies', 'USD');
-    await pressRadio(/USD/);
+    await selectCurrency('USD');
     await screen.findByText('Your amounts in USD');
     return app;
   }
@@ -146,6 +145,20 @@ describe('change of currency', () => {
       '432',
     );
   });
+
+  it.each([
+    ['GBP', '1440'],
+    ['USD', '1200'],
+  ])(
+    'pre-fills a goal of 1200 %s as %s when the pay is in EUR',
+    async (currency, expectedText) => {
+      await renderDollarForm(createGoal([], { currency }));
+
+      expect(screen.getByLabelText('Goal amount')).toHaveDisplayValue(
+        expectedText,
+      );
+    },
+  );
 
   it('stores the profile and the goal in one write', async () => {
     const app = await renderDollarForm();
