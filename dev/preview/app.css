@@ -23,6 +23,15 @@ body:has(#root) :is(input, textarea) {
   outline: none;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. With the browser's `display: none`, FlashList
+ * measures each row as 0 high, mounts ever more rows and loses its scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 [data-system-bars='notch'] {
   --top-inset: 47px;
   --bottom-inset: 34px;

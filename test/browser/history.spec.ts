@@ -81,3 +81,35 @@ test('history: a price converted while the tab is hidden appears at the top', as
 
   await expect(rows.filter({ hasText: '€777' })).toBeInViewport({ ratio: 1 });
 });
+
+test('history: the scroll position survives a visit to Result', async ({
+  page,
+}) => {
+  const { rows } = await openHistory(page);
+  const list = page.getByTestId('history-list');
+  await list.evaluate(element => {
+    element.scrollTop = 200;
+  });
+
+  await rows.filter({ hasText: 'Pizza night' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(list).toBeVisible();
+  await expect(list).toHaveJSProperty('scrollTop', 200);
+});
+
+// FlashList throws if a render with new data is interrupted, as a deferred one can be.
+test('history: a search updates the list within the input event', async ({
+  page,
+}) => {
+  await openHistory(page);
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+
+  const listText = await page.getByTestId('history-list').evaluate(list => {
+    document.execCommand('insertText', false, 'zeppelin');
+    return list.textContent;
+  });
+
+  expect(listText).toContain('Nothing found');
+});
