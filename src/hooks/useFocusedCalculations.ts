@@ -5,14 +5,16 @@ import { useAppStore } from './useAppStore';
 
 /**
  * Returns the stored entries as of the last time that the screen had focus. A tab stays mounted
- * while hidden, and would otherwise recompute its content during every save on another screen.
+ * while hidden, and would otherwise re-render during every save on another screen.
  */
 export function useFocusedCalculations(): Calculation[] {
   const isFocused = useIsFocused();
-  const storedCalculations = useAppStore(state => state.calculations);
-  const [calculations, setCalculations] = useState(storedCalculations);
-  if (isFocused && calculations !== storedCalculations) {
-    setCalculations(storedCalculations);
+  const [lastCalculations, setLastCalculations] = useState<Calculation[]>();
+  const calculations = useAppStore(state =>
+    !isFocused && lastCalculations ? lastCalculations : state.calculations,
+  );
+  if (calculations !== lastCalculations) {
+    setLastCalculations(calculations);
   }
   return calculations;
 }

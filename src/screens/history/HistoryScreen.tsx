@@ -24,7 +24,7 @@ function HistoryContent({ visibleCalculations, hiddenCount }: VisibleHistory) {
   );
 }
 
-// A save on another screen leaves these props unchanged, so the hidden tab skips its content.
+// A change of focus re-renders the screen, but leaves these props unchanged.
 const MemoizedHistoryContent = memo(HistoryContent);
 
 export function HistoryScreen() {

@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useToday';
 export function useRemainingScanCount(): number | undefined {
   const today = useToday();
   const isPremium = useIsPremium();
-  const scanCounter = useAppStore(state => state.scanCounter);
-  return isPremium ? undefined : getRemainingFreeScanCount(scanCounter, today);
+  return useAppStore(({ scanCounter }) =>
+    isPremium ? undefined : getRemainingFreeScanCount(scanCounter, today),
+  );
 }

@@ -49,7 +49,11 @@ export function useScan(onRecognized: (topCandidate: ScanCandidate) => void) {
 
   async function countScan(): Promise<void> {
     try {
-      setNewRewardIds((await recordScan()).newRewardIds);
+      const scanRecord = await recordScan();
+      // A new empty array would re-render the whole review.
+      if (scanRecord.newRewardIds.length > 0) {
+        setNewRewardIds(scanRecord.newRewardIds);
+      }
     } catch {
       showToast({ message: t('scanner.countFailed'), tone: 'warning' });
     }

@@ -53,7 +53,7 @@ function StatsContent({ calculations }: { calculations: Calculation[] }) {
   );
 }
 
-// A save on another screen leaves these props unchanged, so the hidden tab skips its content.
+// A change of focus re-renders the screen, but leaves these props unchanged.
 const MemoizedStatsContent = memo(StatsContent);
 
 export function StatsScreen() {
