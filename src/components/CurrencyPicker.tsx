@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import {
   CURRENCY_CODES,
   getCurrencyName,
@@ -52,14 +52,17 @@ export function CurrencyPicker({
     };
   }
 
-  const currencies = sheetProps.isOpen
-    ? [
-        ...new Set([
-          ...suggestedCurrencies,
-          ...sortByName(CURRENCY_CODES, language, getCurrencyName),
-        ]),
-      ]
-    : [];
+  // On Hermes each comparison calls the platform's collator, so a keystroke must not sort again.
+  const sortedCurrencies = useMemo(
+    () =>
+      sheetProps.isOpen
+        ? sortByName(CURRENCY_CODES, language, getCurrencyName)
+        : [],
+    [sheetProps.isOpen, language],
+  );
+  const currencies = [
+    ...new Set([...suggestedCurrencies, ...sortedCurrencies]),
+  ];
 
   return (
     <PickerSheet
