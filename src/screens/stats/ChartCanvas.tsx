@@ -17,6 +17,7 @@ export function ChartCanvas({
   return (
     <View
       aria-hidden
+      testID="chart-canvas"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.canvas, direction === 'rtl' && styles.mirrored]}
     >
