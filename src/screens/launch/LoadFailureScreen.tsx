@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteDialog } from '../../components/DeleteDialog';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppActions } from '../../hooks/useAppStore';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Screen } from '../../ui/Screen';
 import { StateMessage } from '../../ui/StateMessage';
 
@@ -18,11 +18,6 @@ export function LoadFailureScreen() {
   async function retryLoad() {
     await hydrate();
     setHasRetried(true);
-  }
-
-  function resetData() {
-    setIsConfirmingReset(false);
-    runAction(resetUnreadableData);
   }
 
   return (
@@ -49,15 +44,12 @@ export function LoadFailureScreen() {
           />
         )}
       </StateMessage>
-      <ConfirmDialog
+      <DeleteDialog
         isOpen={isConfirmingReset}
-        isDestructive
         title={t('app.loadFailure.resetTitle')}
         message={t('app.loadFailure.resetMessage')}
-        confirmLabel={t('common.delete')}
-        cancelLabel={t('common.cancel')}
-        onConfirm={resetData}
-        onCancel={() => setIsConfirmingReset(false)}
+        onDelete={resetUnreadableData}
+        onClose={() => setIsConfirmingReset(false)}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
+import { DeleteDialog } from '../../../components/DeleteDialog';
 import { describeCalculation } from '../../../components/describeCalculation';
 import { toLocalDate } from '../../../domain/dates/LocalDate';
 import type { GoalContribution } from '../../../domain/goal/SavingsGoal';
@@ -9,7 +10,6 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { IconButton } from '../../../ui/IconButton';
 import { IllustrationTile } from '../../../ui/IllustrationTile';
 import { ListRow } from '../../../ui/ListRow';
-import { RemoveDialog } from './RemoveDialog';
 
 interface ContributionRowProps {
   contribution: GoalContribution;
@@ -56,13 +56,14 @@ export function ContributionRow({
           />
         }
       />
-      <RemoveDialog
+      <DeleteDialog
         isOpen={isConfirming}
         title={t('savings.contribution.removeTitle')}
         message={t('savings.contribution.removeMessage', {
           amount: amountText,
         })}
-        onRemove={() => removeGoalContribution(contribution.id)}
+        verb="remove"
+        onDelete={() => removeGoalContribution(contribution.id)}
         onClose={() => setIsConfirming(false)}
       />
     </>

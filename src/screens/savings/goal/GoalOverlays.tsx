@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeleteDialog } from '../../../components/DeleteDialog';
 import { FormSheet } from '../../../components/FormSheet';
 import { ContributionForm } from '../../../components/goal/ContributionForm';
 import { GoalForm } from '../../../components/goal/GoalForm';
@@ -8,7 +9,6 @@ import { Sheet } from '../../../ui/Sheet';
 import { ContributionList } from './ContributionList';
 import { GoalMenu } from './GoalMenu';
 import type { GoalOverlay } from './GoalOverlay';
-import { RemoveDialog } from './RemoveDialog';
 
 interface GoalOverlaysProps {
   goal: SavingsGoal;
@@ -61,11 +61,12 @@ export function GoalOverlays({
       >
         <ContributionList goal={goal} />
       </Sheet>
-      <RemoveDialog
+      <DeleteDialog
         isOpen={overlay === 'remove'}
         title={t('savings.goal.removeTitle')}
         message={t('savings.goal.removeMessage', { name: goal.name })}
-        onRemove={removeGoal}
+        verb="remove"
+        onDelete={removeGoal}
         onClose={onClose}
       />
     </>
