@@ -1,25 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { interceptBackButton } from '../ui/interceptBackButton';
 
 /**
  * Replaces the back action while the screen has focus. `onPress` must be memoised: the newest
  * subscription runs first, so subscribing again would take the button from an open sheet.
  */
 export function useAndroidBackButton(onPress: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onPress();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onPress]),
-  );
+  useFocusEffect(useCallback(() => interceptBackButton(onPress), [onPress]));
 }

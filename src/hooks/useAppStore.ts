@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
 import type { Profile } from '../domain/profile/Profile';
-import { StoreContext, useRequiredContext } from '../providers/appContexts';
+import { StoreContext } from '../providers/appContexts';
 import { requireProfile, type AppState } from '../store/AppState';
 import type { AppStore } from '../store/createAppStore';
+import { useRequiredContext } from '../ui/useRequiredContext';
 
 /** `selectValue` must return a stored reference or a primitive. Derive new objects with `useMemo`. */
 export function useAppStore<Value>(

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../domain/dates/LocalDate';
-import { TodayContext, useRequiredContext } from '../providers/appContexts';
+import { TodayContext } from '../providers/appContexts';
+import { useRequiredContext } from '../ui/useRequiredContext';
 
 export function useToday(): LocalDate {
   return useRequiredContext(TodayContext);

@@ -1,5 +1,6 @@
 import { findShockPhrase, SHOCK_PHRASES } from '../data/findShockPhrase';
 import type { Calculation } from '../domain/calculation/Calculation';
+import { calculateSalaryShare } from '../domain/calculation/perspective';
 import { calculatePhraseCount } from '../domain/phrases/calculatePhraseCount';
 import { filterCandidatePhrases } from '../domain/phrases/filterCandidatePhrases';
 import type { Formatter } from './createFormatter';
@@ -26,7 +27,10 @@ export function formatShockPhrase(
 
   const { language, t, formatPercent, formatWorkTime } = formatter;
   const pluralTexts = phrase.pluralTexts?.[language];
-  const payShare = priceInProfileCurrency / profileSnapshot.monthlySalary;
+  const payShare = calculateSalaryShare({
+    priceInProfileCurrency,
+    profileSnapshot,
+  });
   // Phrases are not i18next resources; as default values they get the same plurals and interpolation.
   return t(phrase.id, {
     defaultValue: phrase.texts[language],

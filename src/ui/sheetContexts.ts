@@ -1,4 +1,5 @@
 import { createContext, type Dispatch, type SetStateAction } from 'react';
+import { createNamedContext } from './useRequiredContext';
 
 interface SheetStack {
   topSheetId: string | undefined;
@@ -6,6 +7,7 @@ interface SheetStack {
 }
 
 /** The open sheets, in the order in which they opened. */
-export const SheetStackContext = createContext<SheetStack | null>(null);
+export const SheetStackContext =
+  createNamedContext<SheetStack>('SheetStackContext');
 
 export const IsInsideSheetContext = createContext(false);

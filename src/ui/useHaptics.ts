@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createNamedContext, useRequiredContext } from './useRequiredContext';
 
 export type HapticEffect = 'press' | 'selection' | 'success' | 'failure';
 
@@ -6,12 +6,8 @@ interface Haptics {
   playHapticEffect: (effect: HapticEffect) => void;
 }
 
-export const HapticsContext = createContext<Haptics | null>(null);
+export const HapticsContext = createNamedContext<Haptics>('HapticsContext');
 
 export function useHaptics(): Haptics {
-  const haptics = useContext(HapticsContext);
-  if (!haptics) {
-    throw new Error('useHaptics requires a UiProvider ancestor');
-  }
-  return haptics;
+  return useRequiredContext(HapticsContext);
 }

@@ -1,13 +1,10 @@
-import { useContext, useEffect, useId } from 'react';
+import { useEffect, useId } from 'react';
 import { SheetStackContext } from './sheetContexts';
+import { useRequiredContext } from './useRequiredContext';
 
 /** Keeps the calling sheet on the stack while it is mounted, and returns whether it is on top. */
 export function useIsTopSheet(): boolean {
-  const sheetStack = useContext(SheetStackContext);
-  if (!sheetStack) {
-    throw new Error('A sheet requires an OverlayProvider ancestor');
-  }
-  const { topSheetId, setSheetIds } = sheetStack;
+  const { topSheetId, setSheetIds } = useRequiredContext(SheetStackContext);
   const sheetId = useId();
 
   useEffect(() => {

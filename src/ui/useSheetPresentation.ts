@@ -1,6 +1,7 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+import { interceptBackButton } from './interceptBackButton';
 
 /** Presents the modal that receives `modalRef` on mount, and dismisses it on unmount. */
 export function useSheetPresentation(onClose: () => void) {
@@ -29,19 +30,7 @@ export function useSheetPresentation(onClose: () => void) {
     };
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        requestClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [requestClose]);
+  useEffect(() => interceptBackButton(requestClose), [requestClose]);
 
   return { modalRef, requestClose };
 }

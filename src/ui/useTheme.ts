@@ -1,6 +1,6 @@
-import { createContext, useContext } from 'react';
 import type { Colors, ColorScheme } from './colors';
 import type { Script } from './typography';
+import { createNamedContext, useRequiredContext } from './useRequiredContext';
 
 export type Direction = 'ltr' | 'rtl';
 
@@ -13,12 +13,8 @@ export interface Theme {
   closeLabel: string;
 }
 
-export const ThemeContext = createContext<Theme | null>(null);
+export const ThemeContext = createNamedContext<Theme>('ThemeContext');
 
 export function useTheme(): Theme {
-  const theme = useContext(ThemeContext);
-  if (!theme) {
-    throw new Error('useTheme requires a UiProvider ancestor');
-  }
-  return theme;
+  return useRequiredContext(ThemeContext);
 }

@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
 import type { StatusTone } from './statusIcons';
+import { createNamedContext, useRequiredContext } from './useRequiredContext';
 
 export interface ToastOptions {
   message: string;
@@ -11,12 +11,8 @@ interface ToastController {
   showToast: (options: ToastOptions) => void;
 }
 
-export const ToastContext = createContext<ToastController | null>(null);
+export const ToastContext = createNamedContext<ToastController>('ToastContext');
 
 export function useToast(): ToastController {
-  const controller = useContext(ToastContext);
-  if (!controller) {
-    throw new Error('useToast requires an OverlayProvider ancestor');
-  }
-  return controller;
+  return useRequiredContext(ToastContext);
 }

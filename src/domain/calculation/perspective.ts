@@ -6,7 +6,7 @@ import type { Calculation } from './Calculation';
 export function calculateSalaryShare({
   priceInProfileCurrency,
   profileSnapshot,
-}: Calculation): number {
+}: Pick<Calculation, 'priceInProfileCurrency' | 'profileSnapshot'>): number {
   return priceInProfileCurrency / profileSnapshot.monthlySalary;
 }
 
