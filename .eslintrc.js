@@ -1,4 +1,4 @@
-const { existsSync, readdirSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const STATE_LAYERS = [
@@ -33,10 +33,7 @@ const ALLOWED_IMPORTS = {
   components: [...VIEW_LAYERS, ...STATE_LAYERS],
 };
 
-const screensDirectory = path.join(__dirname, 'src/screens');
-for (const area of existsSync(screensDirectory)
-  ? readdirSync(screensDirectory)
-  : []) {
+for (const area of readdirSync(path.join(__dirname, 'src/screens'))) {
   ALLOWED_IMPORTS[`screens/${area}`] = [...VIEW_LAYERS, ...STATE_LAYERS];
 }
 

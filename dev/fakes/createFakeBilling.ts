@@ -28,8 +28,6 @@ interface FakeBilling extends Billing {
   connection: (typeof STORE_CONNECTIONS)[number];
   ownedProductId: string | undefined;
   products: StoreProduct[];
-  /** The argument of each `buy` call. */
-  readonly requestedProductIds: string[];
   /** Grants the product last requested, or the lifetime product, and notifies subscribers. */
   completePendingPurchase(): void;
   refundPurchase(): void;
@@ -39,6 +37,7 @@ export function createFakeBilling(
   initialEntitlement: StoreEntitlement = { premium: false },
 ): FakeBilling {
   const listeners = new Set<(entitlement: StoreEntitlement) => void>();
+  let requestedProductId = lifetime;
 
   /** Resolves to whether the store is reachable. */
   async function connectToStore(): Promise<boolean> {
@@ -91,7 +90,7 @@ export function createFakeBilling(
         currency: 'EUR',
       },
     ],
-    requestedProductIds: [],
+
     async getProduct(productId) {
       await requireConnection();
       const product = billing.products.find(
@@ -103,7 +102,7 @@ export function createFakeBilling(
       return product;
     },
     async buy(productId) {
-      billing.requestedProductIds.push(productId);
+      requestedProductId = productId;
       const type = await requestOutcome();
       if (type !== 'purchased') {
         return { type };
@@ -127,8 +126,7 @@ export function createFakeBilling(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    completePendingPurchase: () =>
-      publishOwnership(billing.requestedProductIds.at(-1) ?? lifetime),
+    completePendingPurchase: () => publishOwnership(requestedProductId),
     refundPurchase: () => publishOwnership(undefined),
   };
   return billing;

@@ -3,7 +3,7 @@ import {
   type FallibleStorage,
 } from './createFallibleStorage';
 
-export interface MemoryStorage extends FallibleStorage {
+interface MemoryStorage extends FallibleStorage {
   readonly values: Record<string, string>;
 }
 

@@ -1,4 +1,4 @@
-import { REWARDS } from '../data/findReward';
+import { findReward } from '../data/findReward';
 import { useFormatter } from '../i18n/useFormatter';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -21,7 +21,7 @@ export function NewRewardCards({
   delayMs = 0,
 }: NewRewardCardsProps) {
   const { t, language } = useFormatter();
-  const rewards = REWARDS.filter(({ id }) => rewardIds.includes(id));
+  const rewards = rewardIds.flatMap(id => findReward(id) ?? []);
 
   return rewards.map(({ id, title, illustration, condition }, index) => (
     <SpringIn

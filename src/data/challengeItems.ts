@@ -5,7 +5,7 @@ import type { LocalDate } from '../domain/dates/LocalDate';
 import type { IllustrationName } from '../ui/illustrations';
 import challenges from './challenges.json';
 
-export type PriceKind = 'launch' | 'list' | 'average' | 'sale';
+type PriceKind = 'launch' | 'list' | 'average' | 'sale';
 
 export interface ChallengeItem {
   id: string;

@@ -19,8 +19,6 @@ interface CellRowProps {
   cellCount: number;
   /** With a fraction, the last filled cell is partly filled. */
   filledCount: number;
-  /** Pads a short row with blank columns, so that it lines up with the rows above. */
-  columnCount?: number;
   cellHeight?: number;
   /** With `rowCount`, makes the rows of a grid fill one after another. */
   rowIndex?: number;
@@ -32,7 +30,6 @@ interface CellRowProps {
 export function CellRow({
   cellCount,
   filledCount,
-  columnCount = cellCount,
   cellHeight = 18,
   rowIndex = 0,
   rowCount = 1,
@@ -53,13 +50,13 @@ export function CellRow({
 
   return (
     <Row aria-hidden gap="xs" style={style}>
-      {Array.from({ length: Math.ceil(columnCount) }, (_, index) => {
-        const capacity = Math.min(columnCount - index, 1);
+      {Array.from({ length: Math.ceil(cellCount) }, (_, index) => {
+        const capacity = Math.min(cellCount - index, 1);
         return (
           <View
             key={index}
             style={[
-              index < cellCount && styles.cell,
+              styles.cell,
               {
                 flex: capacity,
                 height: cellHeight,
@@ -67,7 +64,7 @@ export function CellRow({
               },
             ]}
           >
-            {index < Math.min(filledCount, cellCount) && (
+            {index < filledCount && (
               <CellFill
                 index={index}
                 capacity={capacity}

@@ -18,7 +18,7 @@ interface TabBarAction {
   onPress: () => void;
 }
 
-export interface TabBarItem extends TabBarAction {
+interface TabBarItem extends TabBarAction {
   key: string;
   isSelected: boolean;
 }

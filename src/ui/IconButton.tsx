@@ -19,7 +19,6 @@ interface IconButtonProps {
   /** `hero` is for any dark background; `plain` has no background of its own. */
   variant?: keyof typeof ICON_COLORS;
   isDirectional?: boolean;
-  isDisabled?: boolean;
   /** Makes the button a toggle. Leave it undefined for a plain action. */
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -1,17 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Icon } from './Icon';
 import { DEFAULT_TILE_SIZE, Tile } from './Tile';
-import { TONES, type Tone } from './tones';
 
-interface IconTileProps {
-  icon: LucideIcon;
-  tone?: Tone;
-}
-
-export function IconTile({ icon, tone = 'primary' }: IconTileProps) {
+export function IconTile({ icon }: { icon: LucideIcon }) {
   return (
-    <Tile size={DEFAULT_TILE_SIZE} tone={tone}>
-      <Icon icon={icon} color={TONES[tone].foreground} />
+    <Tile size={DEFAULT_TILE_SIZE} tone="primary">
+      <Icon icon={icon} color="primary" />
     </Tile>
   );
 }

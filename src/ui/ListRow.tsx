@@ -19,7 +19,6 @@ export interface ListRowProps {
   /** Replaces the chevron of a pressable row. It may be a control only without `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
-  isDisabled?: boolean;
   isDestructive?: boolean;
 }
 
@@ -31,7 +30,6 @@ export function ListRow({
   value,
   trailing,
   onPress,
-  isDisabled,
   isDestructive,
 }: ListRowProps) {
   const content = (
@@ -62,11 +60,7 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <PressableScale
-      onPress={onPress}
-      isDisabled={isDisabled}
-      style={styles.row}
-    >
+    <PressableScale onPress={onPress} style={styles.row}>
       {content}
       {trailing === undefined && (
         <View style={styles.chevron}>

@@ -22,7 +22,6 @@ interface OptionCardProps {
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
   /** Shown under the title and subtitle. */
   children?: ReactNode;

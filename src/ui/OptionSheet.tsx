@@ -1,4 +1,3 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from './Card';
 import { OptionRow, type Option } from './OptionRow';
@@ -12,8 +11,6 @@ export interface OptionSheetProps<Value> extends Pick<
   selectedValue?: Value;
   /** Called after `onClose`, so it may open another sheet through the same state. */
   onSelect: (value: Value) => void;
-  /** A `Notice` shown above the options. */
-  notice?: ReactElement;
 }
 
 /** A short single-choice list. Choosing an option closes it. */
@@ -21,7 +18,6 @@ export function OptionSheet<Value extends string | number>({
   options,
   selectedValue,
   onSelect,
-  notice,
   ...sheetProps
 }: OptionSheetProps<Value>) {
   function selectValue(value: Value) {
@@ -31,7 +27,6 @@ export function OptionSheet<Value extends string | number>({
 
   return (
     <Sheet {...sheetProps}>
-      {notice}
       <Card padding="xs">
         <View role="radiogroup">
           {options.map(option => (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OptionSheetProps } from './OptionSheet';
 import { PickerList, type PickerOption } from './PickerList';
@@ -17,6 +17,8 @@ interface PickerSheetProps<Value> extends OptionSheetProps<Value> {
   searchLabel: string;
   clearSearchLabel: string;
   emptyMessage: string;
+  /** A `Notice` shown above the options. */
+  notice?: ReactElement;
 }
 
 /** A full-height, searchable single-choice list. Choosing an option closes it. */

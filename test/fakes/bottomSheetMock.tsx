@@ -1,15 +1,10 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { Fragment, useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 // Jest has no layout, without which the real modal never finishes closing. The library's mock
 // renders it in place; this one keeps the portal, so its content gets the same contexts as on a phone.
-function BottomSheetModal({
-  ref,
-  children,
-  backdropComponent: Backdrop,
-  containerComponent: Container = Fragment,
-}: any) {
+function BottomSheetModal({ ref, children, backdropComponent: Backdrop }: any) {
   const [isPresented, setIsPresented] = useState(false);
   const openPosition = useSharedValue(0);
   useImperativeHandle(ref, () => ({
@@ -22,15 +17,13 @@ function BottomSheetModal({
   }
   return (
     <Portal>
-      <Container>
-        {Backdrop && (
-          <Backdrop
-            animatedIndex={openPosition}
-            animatedPosition={openPosition}
-          />
-        )}
-        {children}
-      </Container>
+      {Backdrop && (
+        <Backdrop
+          animatedIndex={openPosition}
+          animatedPosition={openPosition}
+        />
+      )}
+      {children}
     </Portal>
   );
 }

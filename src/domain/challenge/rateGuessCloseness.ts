@@ -5,7 +5,7 @@ const RELATIVE_ERROR_LIMITS = [0.15, 0.35, 0.6];
 
 export const MAX_STAR_COUNT = RELATIVE_ERROR_LIMITS.length;
 
-export interface GuessCloseness {
+interface GuessCloseness {
   starCount: number;
   /** The distance from the guess to `actualMinutes`, as a fraction of `actualMinutes`. */
   relativeError: number;

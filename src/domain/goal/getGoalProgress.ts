@@ -1,7 +1,7 @@
 import { roundToFractionDigits } from '../amount/roundToFractionDigits';
 import type { SavingsGoal } from './SavingsGoal';
 
-export interface GoalProgress {
+interface GoalProgress {
   savedAmount: number;
   remainingAmount: number;
   /** Between 0 and 1. */

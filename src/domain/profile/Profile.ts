@@ -10,7 +10,7 @@ export const CONTRACT_TYPES = [
 export type ContractType = (typeof CONTRACT_TYPES)[number];
 
 export const PAY_PERIODS = ['month', 'year', 'hour'] as const;
-export type PayPeriod = (typeof PAY_PERIODS)[number];
+type PayPeriod = (typeof PAY_PERIODS)[number];
 
 export const WEEKLY_HOURS_RANGE = { min: 1, max: 80 };
 export const HOURS_PER_DAY_RANGE = { min: 1, max: 16 };

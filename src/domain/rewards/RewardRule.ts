@@ -1,6 +1,6 @@
 export type RewardConditionType = 'streak' | 'points' | 'scans';
 
-export interface RewardCondition {
+interface RewardCondition {
   type: RewardConditionType;
   threshold: number;
 }

@@ -21,7 +21,7 @@ interface GridScale {
   cellMinutes: number;
 }
 
-export interface WorkTimeGridLayout extends Omit<GridScale, 'rowMinutes'> {
+interface WorkTimeGridLayout extends Omit<GridScale, 'rowMinutes'> {
   cellsPerRow: number;
   /** The number of filled cells in each row. */
   filledCellCounts: number[];
