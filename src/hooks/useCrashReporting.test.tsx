@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { renderApp } from '../../test/support/renderApp';
+import { renderApp, type RenderAppOptions } from '../../test/support/renderApp';
 import { openSettings, pressButton } from '../../test/support/userActions';
 import { appConfig } from '../config/appConfig';
 import { hermesErrorSource } from '../services/crash/hermesErrorSource';
@@ -9,9 +9,7 @@ const ERROR = new RangeError(
   'monthlySalary=3000 EUR\n    at Sneakers (label:1:1)',
 );
 
-type AppOptions = Parameters<typeof renderApp>[0];
-
-async function raiseRenderError(options?: AppOptions) {
+async function raiseRenderError(options?: RenderAppOptions) {
   jest.spyOn(console, 'error').mockImplementation();
   function AdSlot(): never {
     throw ERROR;
@@ -19,13 +17,13 @@ async function raiseRenderError(options?: AppOptions) {
   return renderApp({ ...options, services: { AdSlot } });
 }
 
-async function raiseUncaughtError(options?: AppOptions) {
+async function raiseUncaughtError(options?: RenderAppOptions) {
   const app = await renderApp(options);
   await act(() => app.errorSource.emitError(ERROR));
   return app;
 }
 
-async function raiseUnhandledRejection(options?: AppOptions) {
+async function raiseUnhandledRejection(options?: RenderAppOptions) {
   let globalHandler = () => {};
   const enablePromiseRejectionTracker = jest.fn();
   Object.assign(globalThis, {
@@ -46,13 +44,13 @@ async function raiseUnhandledRejection(options?: AppOptions) {
   return app;
 }
 
-async function raiseFatalError(options?: AppOptions) {
+async function raiseFatalError(options?: RenderAppOptions) {
   const app = await renderApp(options);
   await act(() => app.errorSource.emitError(ERROR, true));
   return app;
 }
 
-async function restartAfterFatalError(options?: AppOptions) {
+async function restartAfterFatalError(options?: RenderAppOptions) {
   const app = await raiseFatalError(options);
   await app.restartApp();
   return app;

@@ -48,10 +48,17 @@ it('shows each section title once', async () => {
   expect(screen.getAllByRole('heading', { name: 'All' })).toHaveLength(1);
 });
 
-it('reports the pressed option and closes', async () => {
+it('reports the pressed option', async () => {
   const { onSelect } = await renderPicker();
   fireEvent.press(screen.getByRole('radio', { name: 'Yen' }));
   expect(onSelect).toHaveBeenCalledWith('JPY');
+});
+
+it('closes when an option is pressed', async () => {
+  await renderPicker();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Yen' }));
+
   expect(screen.queryByText('Currency')).toBeNull();
 });
 

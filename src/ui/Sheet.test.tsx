@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { renderUi } from '../../test/support/renderUi';
+import { pressButton } from '../../test/support/userActions';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -43,10 +44,6 @@ function SheetScreen() {
       </Sheet>
     </>
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderOpenSheet() {

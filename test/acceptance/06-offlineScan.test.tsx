@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { pressButton, scanObject } from '../support/scannerSteps';
+import { simulateOffline } from '../support/simulateOffline';
 
 async function scanHeadphonesOffline() {
-  await renderApp({
-    configureFakes: ({ ratesSource, billing }) => {
-      ratesSource.outcome = 'networkError';
-      billing.connection = 'unreachable';
-    },
-  });
+  await renderApp({ configureFakes: simulateOffline });
   await scanObject();
 }
 

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { convertPrice, selectCurrency } from '../support/convertPrice';
 import { renderApp } from '../support/renderApp';
+import { simulateOffline } from '../support/simulateOffline';
 
 describe('Acceptance check 12: Stale rates offline', () => {
   beforeEach(async () => {
     await renderApp({
       fixture: 'staleRates',
-      configureFakes: fakes => (fakes.ratesSource.outcome = 'networkError'),
+      configureFakes: simulateOffline,
     });
     await selectCurrency('USD');
     await convertPrice('20');

@@ -1,6 +1,6 @@
 import { codegenConfig } from '../../package.json';
 import { LANGUAGES } from '../../src/domain/Language';
-import { readProjectFile } from './projectFiles';
+import { readProjectFile } from '../support/projectFiles';
 
 const SOURCE_DIRECTORY = 'android/app/src/main';
 const manifest = readProjectFile(`${SOURCE_DIRECTORY}/AndroidManifest.xml`);

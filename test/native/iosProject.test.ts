@@ -8,7 +8,7 @@ import {
   listProjectFiles,
   readProjectFile,
   resolveProjectPath,
-} from './projectFiles';
+} from '../support/projectFiles';
 
 const infoPlist = plist.parse(readProjectFile('ios/Hourtag/Info.plist'));
 const project = xcode

@@ -3,7 +3,7 @@ import { REWARDS } from '../../src/data/findReward';
 import type { LocalDate } from '../../src/domain/dates/LocalDate';
 import { unlockRewards } from '../../src/domain/rewards/unlockRewards';
 import { playChallenges } from './playChallenges';
-import { pressButton } from './userActions';
+import { openTab, pressButton } from './userActions';
 
 // On the default date the slider starts at 80 workdays, and the true time is 5.8.
 export const CORRECT_ANSWER = 'Less';
@@ -16,10 +16,6 @@ export function createPlayedData(dates: LocalDate[]) {
     challengeAttempts: attempts,
     progress: unlockRewards(progress, REWARDS).progress,
   };
-}
-
-export async function pressTab(name: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('tab', { name }));
 }
 
 export async function adjustSlider(
@@ -36,7 +32,7 @@ export async function adjustSlider(
 
 /** Leads from any tab to the reveal. */
 export async function answerChallenge(answer = CORRECT_ANSWER): Promise<void> {
-  await pressTab('Challenge');
+  await openTab('Challenge');
   await pressButton(answer);
 }
 

@@ -11,7 +11,7 @@ import {
   type TestServices,
 } from './createTestServices';
 
-interface RenderAppOptions extends InitialState {
+export interface RenderAppOptions extends InitialState {
   /** Sets the fakes' outcomes before the first render. */
   configureFakes?: (fakes: TestServices) => void;
   /** Implementations that the app gets instead of the fakes. */

@@ -1,12 +1,12 @@
 import { createProfile } from '../../dev/fixtures/createProfile';
 import type { Profile } from '../../src/domain/profile/Profile';
-import { renderApp } from './renderApp';
+import { renderApp, type RenderAppOptions } from './renderApp';
 import { openSettings } from './userActions';
 
 /** Renders the app with `profileFields` over the default profile, and opens Settings. */
 export async function renderSettings(
   profileFields: Partial<Profile> = {},
-  options: Parameters<typeof renderApp>[0] = {},
+  options: RenderAppOptions = {},
 ) {
   const app = await renderApp({
     ...options,

@@ -8,6 +8,10 @@ export async function pressRadio(name: string | RegExp): Promise<void> {
   await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }
 
+export async function pressLink(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('link', { name }));
+}
+
 export async function typeInField(label: string, text: string): Promise<void> {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

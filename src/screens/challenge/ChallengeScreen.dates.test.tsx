@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { createProfile } from '../../../dev/fixtures/createProfile';
 import {
   adjustSlider,
   answerChallenge,
   completeChallenge,
   CORRECT_ANSWER,
   createPlayedData,
-  pressTab,
 } from '../../../test/support/challengeSteps';
 import { renderApp } from '../../../test/support/renderApp';
 import { setTimeZone } from '../../../test/support/setTimeZone';
-import { pressButton } from '../../../test/support/userActions';
+import { openTab, pressButton } from '../../../test/support/userActions';
 
 const BEFORE_MIDNIGHT = '2027-01-09T23:59:50';
 const AFTER_MIDNIGHT = '2027-01-10T00:00:01';
@@ -39,7 +39,7 @@ describe('at midnight', () => {
 
   it('replaces an untouched question', async () => {
     const app = await renderApp({ now: BEFORE_MIDNIGHT });
-    await pressTab('Challenge');
+    await openTab('Challenge');
 
     await advanceClock(app, AFTER_MIDNIGHT);
 
@@ -51,7 +51,7 @@ describe('at midnight', () => {
       now: BEFORE_MIDNIGHT,
       data: createPlayedData(['2027-01-08']),
     });
-    await pressTab('Challenge');
+    await openTab('Challenge');
     await adjustSlider('increment');
 
     await advanceClock(app, AFTER_MIDNIGHT);
@@ -64,7 +64,7 @@ describe('at midnight', () => {
 
   it('saves the answer to a started question under its own date', async () => {
     const app = await renderApp({ now: BEFORE_MIDNIGHT });
-    await pressTab('Challenge');
+    await openTab('Challenge');
     await adjustSlider('increment');
     await advanceClock(app, AFTER_MIDNIGHT);
 
@@ -75,14 +75,22 @@ describe('at midnight', () => {
     ]);
   });
 
-  it('keeps the reveal until Done, which leads to the new challenge', async () => {
+  it('keeps an open reveal', async () => {
     const app = await renderApp({ now: BEFORE_MIDNIGHT });
     await answerChallenge();
 
     await advanceClock(app, AFTER_MIDNIGHT);
+
     expect(screen.getByText("Right, it's less!")).toBeOnTheScreen();
+  });
+
+  it('leads from that reveal to the new challenge', async () => {
+    const app = await renderApp({ now: BEFORE_MIDNIGHT });
+    await answerChallenge();
+    await advanceClock(app, AFTER_MIDNIGHT);
 
     await pressButton('Done');
+
     expect(screen.getByText(SUNDAY_PRODUCT)).toBeOnTheScreen();
   });
 });
@@ -97,7 +105,7 @@ describe('on return to the foreground', () => {
     'at %s, after a question started at 23:59, shows %s',
     async (time, expectedProduct) => {
       const app = await renderApp({ now: BEFORE_MIDNIGHT });
-      await pressTab('Challenge');
+      await openTab('Challenge');
       await adjustSlider('increment');
 
       await app.returnToForeground(time);
@@ -108,7 +116,7 @@ describe('on return to the foreground', () => {
 
   it('keeps a guess for the rest of its day', async () => {
     const app = await renderApp();
-    await pressTab('Challenge');
+    await openTab('Challenge');
     await adjustSlider('increment');
 
     await app.returnToForeground('2027-01-09T22:00');
@@ -171,7 +179,7 @@ describe('countdown', () => {
         data: createPlayedData([date]),
       });
 
-      await pressTab('Challenge');
+      await openTab('Challenge');
 
       expect(screen.getByRole('timer')).toHaveAccessibleName(expectedText);
     },
@@ -186,16 +194,38 @@ describe('countdown', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName('00:59:59');
   });
 
-  it('pauses while the tab is hidden and resumes at the current time', async () => {
+  it('pauses while the tab is hidden', async () => {
     const app = await renderApp({ now: '2027-01-09T23:00:00' });
     await completeChallenge();
     const timer = screen.getByRole('timer');
 
-    await pressTab('Home');
+    await openTab('Home');
     await advanceClock(app, '2027-01-09T23:00:05');
     expect(timer).toHaveAccessibleName('01:00:00');
+  });
 
-    await pressTab('Challenge');
-    expect(timer).toHaveAccessibleName('00:59:55');
+  it('resumes at the current time', async () => {
+    const app = await renderApp({ now: '2027-01-09T23:00:00' });
+    await completeChallenge();
+    await openTab('Home');
+    await advanceClock(app, '2027-01-09T23:00:05');
+
+    await openTab('Challenge');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('00:59:55');
+  });
+});
+
+it('stores dates in Latin digits when the language is Arabic', async () => {
+  const app = await renderApp({
+    data: { profile: createProfile({ language: 'ar', country: 'EG' }) },
+  });
+
+  await openTab('التحدي');
+  await pressButton('أقل');
+
+  expect(await app.readStoredData()).toMatchObject({
+    challengeAttempts: [{ date: '2027-01-09' }],
+    progress: { lastChallengeDate: '2027-01-09' },
   });
 });

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createProfile } from '../../../dev/fixtures/createProfile';
 import { createRateCache } from '../../../dev/fixtures/createRateCache';
 import {
   adjustSlider,
@@ -8,11 +7,12 @@ import {
   CORRECT_ANSWER,
   createPlayedData,
   INCORRECT_ANSWER,
-  pressTab,
 } from '../../../test/support/challengeSteps';
 import { renderApp } from '../../../test/support/renderApp';
+import { simulateOffline } from '../../../test/support/simulateOffline';
 import {
   openSettings,
+  openTab,
   pressButton,
   typeInField,
 } from '../../../test/support/userActions';
@@ -33,7 +33,7 @@ describe('question', () => {
     const now = new Date('2027-01-10T09:00');
     await renderApp({ now, data: { rateCache: createRateCache(now) } });
 
-    await pressTab('Challenge');
+    await openTab('Challenge');
 
     expect(screen.getByText('≈ €68,981')).toBeOnTheScreen();
     expect(screen.getByText(/\$74,500$/)).toBeOnTheScreen();
@@ -42,12 +42,10 @@ describe('question', () => {
   it('converts the price offline without a rate cache', async () => {
     await renderApp({
       now: '2027-01-10T09:00',
-      configureFakes: fakes => {
-        fakes.ratesSource.outcome = 'networkError';
-      },
+      configureFakes: simulateOffline,
     });
 
-    await pressTab('Challenge');
+    await openTab('Challenge');
 
     expect(screen.getByText(/^≈ €\d\d,\d{3}$/)).toBeOnTheScreen();
   });
@@ -60,7 +58,7 @@ describe('question', () => {
     'handles the screen reader action %s × %i: %s',
     async (actionName, stepCount, expectedText) => {
       await renderApp();
-      await pressTab('Challenge');
+      await openTab('Challenge');
 
       await adjustSlider(actionName, stepCount);
 
@@ -74,7 +72,7 @@ describe('question', () => {
 describe('saving', () => {
   it('saves one attempt after a double tap', async () => {
     const app = await renderApp();
-    await pressTab('Challenge');
+    await openTab('Challenge');
     const button = screen.getByRole('button', { name: CORRECT_ANSWER });
 
     await act(async () => {
@@ -102,7 +100,7 @@ describe('saving', () => {
 
   it('keeps the guess for a retry after a failed write', async () => {
     const app = await renderApp();
-    await pressTab('Challenge');
+    await openTab('Challenge');
     await adjustSlider('increment');
     app.storage.outcome = 'writeError';
     await pressButton(CORRECT_ANSWER);
@@ -123,26 +121,12 @@ describe('saving', () => {
       screen.getByRole('button', { name: /Today's challenge/ }),
     ).toHaveTextContent(/\+12 points/);
   });
-
-  it('stores dates in Latin digits when the language is Arabic', async () => {
-    const app = await renderApp({
-      data: { profile: createProfile({ language: 'ar', country: 'EG' }) },
-    });
-
-    await pressTab('التحدي');
-    await pressButton('أقل');
-
-    expect(await app.readStoredData()).toMatchObject({
-      challengeAttempts: [{ date: '2027-01-09' }],
-      progress: { lastChallengeDate: '2027-01-09' },
-    });
-  });
 });
 
 describe('reveal', () => {
   it('shows the true time, the closeness and a phrase', async () => {
     await renderApp();
-    await pressTab('Challenge');
+    await openTab('Challenge');
     await adjustSlider('decrement', 12);
 
     await pressButton('More');
@@ -211,7 +195,7 @@ describe('done view', () => {
 
   it('shares only the outcome, the stars and the streak', async () => {
     const app = await renderApp();
-    await pressTab('Challenge');
+    await openTab('Challenge');
     await adjustSlider('decrement', 13);
     await completeChallenge('More');
 
@@ -227,11 +211,11 @@ describe('done view', () => {
     const app = await renderApp();
     await answerChallenge();
 
-    await pressTab('History');
+    await openTab('History');
     await pressButton('History options');
     await pressButton('Clear all');
     await pressButton('Delete');
-    await pressTab('Challenge');
+    await openTab('Challenge');
 
     expect((await app.readStoredData()).calculations).toEqual([]);
     expect(screen.getByText('5.8 workdays')).toBeOnTheScreen();
@@ -241,13 +225,13 @@ describe('done view', () => {
     const app = await renderApp();
     await answerChallenge();
 
-    await pressTab('Home');
+    await openTab('Home');
     await openSettings();
     await pressButton(/^Net monthly salary/);
     await typeInField('Net monthly salary', '6000');
     await pressButton('Save');
     await pressButton('Back');
-    await pressTab('Challenge');
+    await openTab('Challenge');
 
     expect((await app.readStoredData()).profile.monthlySalary).toBe(6000);
     expect(screen.getByText('5.8 workdays')).toBeOnTheScreen();

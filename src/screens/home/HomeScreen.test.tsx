@@ -11,6 +11,7 @@ import {
   typePrice,
 } from '../../../test/support/convertPrice';
 import { renderApp } from '../../../test/support/renderApp';
+import { simulateOffline } from '../../../test/support/simulateOffline';
 import {
   openSettings,
   pressButton,
@@ -20,11 +21,8 @@ import * as tabHeaderModule from '../../ui/TabHeader';
 
 const RATES_FAILED_MESSAGE = "Couldn't update the exchange rates.";
 
-function renderOfflineApp(options = {}) {
-  return renderApp({
-    ...options,
-    configureFakes: fakes => (fakes.ratesSource.outcome = 'networkError'),
-  });
+function renderOfflineApp() {
+  return renderApp({ configureFakes: simulateOffline });
 }
 
 describe('the price field', () => {

@@ -1,12 +1,12 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/support/renderApp';
+import { renderPaywall } from '../../../test/support/renderPaywall';
 import {
-  openSettings,
   openTab,
   pressButton,
+  pressLink,
   pressRadio,
 } from '../../../test/support/userActions';
-import { appConfig } from '../../config/appConfig';
 
 const BUY_LABEL = 'Buy for €14.99';
 const SUCCESS_TITLE = 'Premium is yours';
@@ -15,17 +15,6 @@ const UNSUCCESSFUL_OUTCOMES = [
   ['pending', 'Premium starts as soon as the store confirms your payment.'],
   ['error', /^That didn't go through/],
 ] as const;
-
-async function openPaywall(options?: Parameters<typeof renderApp>[0]) {
-  const app = await renderApp(options);
-  await openSettings();
-  await pressButton(/Get Premium/);
-  return app;
-}
-
-async function pressLink(name: string) {
-  await fireEventAsync.press(screen.getByRole('link', { name }));
-}
 
 async function waitForCloseDelay() {
   await act(() => new Promise(resolve => setTimeout(resolve, 2600)));
@@ -38,7 +27,7 @@ describe('plans', () => {
   ])(
     'shows the store price of "%s" with its work time',
     async (name, expectedText) => {
-      await openPaywall();
+      await renderPaywall();
 
       expect(screen.getByRole('radio', { name })).toHaveTextContent(
         expectedText,
@@ -47,7 +36,7 @@ describe('plans', () => {
   );
 
   it('states the renewal terms of the yearly plan', async () => {
-    await openPaywall();
+    await renderPaywall();
 
     await pressRadio(/Yearly/);
 
@@ -55,7 +44,7 @@ describe('plans', () => {
   });
 
   it('disables buying while the prices load', async () => {
-    await openPaywall({
+    await renderPaywall({
       configureFakes: ({ billing }) => {
         billing.connection = 'unresponsive';
       },
@@ -67,7 +56,7 @@ describe('plans', () => {
   });
 
   it('loads the prices on retry after the store was unreachable', async () => {
-    const app = await openPaywall({
+    const app = await renderPaywall({
       configureFakes: ({ billing }) => {
         billing.connection = 'unreachable';
       },
@@ -86,7 +75,7 @@ describe('Buy', () => {
     ['Pay once', BUY_LABEL, 'app.hourtag.premium.lifetime'],
     ['Yearly', 'Subscribe for €5.99 a year', 'app.hourtag.premium.yearly'],
   ])('stores the entitlement of "%s"', async (planName, label, productId) => {
-    const app = await openPaywall();
+    const app = await renderPaywall();
 
     await pressRadio(planName);
     await pressButton(label);
@@ -98,7 +87,7 @@ describe('Buy', () => {
   });
 
   it('is disabled until the store answers', async () => {
-    const app = await openPaywall();
+    const app = await renderPaywall();
 
     app.billing.connection = 'unresponsive';
     await pressButton(BUY_LABEL);
@@ -109,7 +98,7 @@ describe('Buy', () => {
   });
 
   it('succeeds on a second attempt after an error', async () => {
-    const app = await openPaywall();
+    const app = await renderPaywall();
     app.billing.outcome = 'error';
     await pressButton(BUY_LABEL);
 
@@ -124,7 +113,7 @@ describe.each([BUY_LABEL, 'Restore'])('an unsuccessful "%s"', label => {
   it.each(UNSUCCESSFUL_OUTCOMES)(
     'explains the outcome %s',
     async (outcome, expectedMessage) => {
-      const app = await openPaywall();
+      const app = await renderPaywall();
 
       app.billing.outcome = outcome;
       await pressButton(label);
@@ -136,7 +125,7 @@ describe.each([BUY_LABEL, 'Restore'])('an unsuccessful "%s"', label => {
 
 describe('a pending payment', () => {
   async function startPendingPayment() {
-    const app = await openPaywall();
+    const app = await renderPaywall();
     app.billing.outcome = 'pending';
     await pressButton(BUY_LABEL);
     return app;
@@ -171,7 +160,7 @@ describe('a pending payment', () => {
 
 describe('Restore', () => {
   it('shows the success state when the store has a purchase', async () => {
-    const app = await openPaywall();
+    const app = await renderPaywall();
 
     app.billing.ownedProductId = 'app.hourtag.premium.lifetime';
     await pressButton('Restore');
@@ -180,7 +169,7 @@ describe('Restore', () => {
   });
 
   it('says when the store has no purchase', async () => {
-    await openPaywall();
+    await renderPaywall();
 
     await pressButton('Restore');
 
@@ -190,7 +179,7 @@ describe('Restore', () => {
 
 describe('navigation', () => {
   it('returns to the previous screen on Close', async () => {
-    await openPaywall();
+    await renderPaywall();
 
     await pressButton('Close');
 
@@ -198,7 +187,7 @@ describe('navigation', () => {
   });
 
   it('returns to the previous screen by itself after a purchase', async () => {
-    await openPaywall();
+    await renderPaywall();
 
     await pressButton(BUY_LABEL);
     await waitForCloseDelay();
@@ -207,7 +196,7 @@ describe('navigation', () => {
   });
 
   it('goes back only once when Continue precedes the timeout', async () => {
-    await openPaywall();
+    await renderPaywall();
 
     await pressButton(BUY_LABEL);
     await pressButton('Continue');
@@ -224,43 +213,5 @@ describe('navigation', () => {
     await pressButton('Enter a price instead');
 
     expect(screen.getByLabelText('What does it cost?')).toBeOnTheScreen();
-  });
-});
-
-describe('links', () => {
-  it.each([
-    ['Terms', appConfig.termsUrl],
-    ['Manage subscription', appConfig.subscriptionManagementUrl],
-  ])('opens the configured URL of "%s"', async (name, expectedUrl) => {
-    const app = await openPaywall();
-
-    await pressLink(name);
-
-    expect(app.device.openedUrls).toEqual([expectedUrl]);
-  });
-
-  it('opens privacyPolicyUrl when it is set', async () => {
-    const replacedUrl = jest.replaceProperty(
-      appConfig,
-      'privacyPolicyUrl',
-      'https://hourtag.test/privacy',
-    );
-    const app = await openPaywall();
-
-    await pressLink('Privacy');
-    replacedUrl.restore();
-
-    expect(app.device.openedUrls).toEqual(['https://hourtag.test/privacy']);
-  });
-
-  it('shows a toast when a link cannot be opened', async () => {
-    const app = await openPaywall();
-    jest
-      .spyOn(app.device, 'openUrl')
-      .mockRejectedValue(new Error('No handler'));
-
-    await pressLink('Terms');
-
-    expect(screen.getByText("Couldn't open the link.")).toBeOnTheScreen();
   });
 });

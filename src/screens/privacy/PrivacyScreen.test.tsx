@@ -1,16 +1,20 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { convertPrice } from '../../../test/support/convertPrice';
-import { renderApp } from '../../../test/support/renderApp';
+import {
+  renderApp,
+  type RenderAppOptions,
+} from '../../../test/support/renderApp';
 import {
   openSettings,
   openTab,
   pressButton,
+  pressLink,
 } from '../../../test/support/userActions';
 import { appConfig } from '../../config/appConfig';
 import { INITIAL_APP_DATA } from '../../storage/AppData';
 import { serializeAppData } from '../../storage/serializeChanges';
 
-async function openPrivacy(options?: Parameters<typeof renderApp>[0]) {
+async function openPrivacy(options?: RenderAppOptions) {
   const app = await renderApp(options);
   await openSettings();
   await pressButton('Privacy and crash reports');
@@ -104,9 +108,7 @@ describe('Delete all data', () => {
     }
     await convertPrice('150');
     await pressButton('Scan another');
-    await fireEventAsync.press(
-      await screen.findByRole('link', { name: 'Privacy' }),
-    );
+    await pressLink('Privacy');
 
     await deleteAllData();
 

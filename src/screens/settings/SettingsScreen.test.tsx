@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderSettings } from '../../../test/support/renderSettings';
+import { simulateOffline } from '../../../test/support/simulateOffline';
 import {
   pressButton,
   pressRadio,
@@ -123,14 +124,7 @@ describe('pay, hours and bills', () => {
 
 describe('exchange rates', () => {
   function renderOffline() {
-    return renderSettings(
-      {},
-      {
-        configureFakes: fakes => {
-          fakes.ratesSource.outcome = 'networkError';
-        },
-      },
-    );
+    return renderSettings({}, { configureFakes: simulateOffline });
   }
 
   it('shows "Never" without a cache', async () => {

@@ -5,7 +5,7 @@
 import {
   startHttpServer,
   type HttpServer,
-} from '../../../test/native/startHttpServer';
+} from '../../../test/support/startHttpServer';
 import { createHttpCrashSink } from './createHttpCrashSink';
 
 const REPORT = {

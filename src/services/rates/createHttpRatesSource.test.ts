@@ -5,7 +5,7 @@
 import {
   startHttpServer,
   type HttpServer,
-} from '../../../test/native/startHttpServer';
+} from '../../../test/support/startHttpServer';
 import { createHttpRatesSource } from './createHttpRatesSource';
 
 const USD_ROW = { date: '2025-01-10', base: 'EUR', quote: 'USD', rate: 1.08 };
