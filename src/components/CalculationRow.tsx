@@ -71,9 +71,12 @@ export function CalculationRow({
   const { name, illustration } = describeCalculation(calculation, language);
   const title =
     name ?? t(category ? `categories.${category}` : 'history.unnamed');
-  // The work time moves to its own line before it would split a word of the title.
-  const longestWordWidth =
-    Math.max(...title.split(' ').map(estimateTextWidth)) *
+  // The work time moves to its own line before it would split a word or add a third line.
+  const minTitleWidth =
+    Math.max(
+      estimateTextWidth(title) / 2,
+      ...title.split(' ').map(estimateTextWidth),
+    ) *
     TEXT_VARIANTS.bodyStrong.size *
     fontScale;
 
@@ -95,8 +98,7 @@ export function CalculationRow({
         >
           <Text
             variant="bodyStrong"
-            numberOfLines={2}
-            style={[styles.title, { flexBasis: longestWordWidth }]}
+            style={[styles.title, { flexBasis: minTitleWidth }]}
           >
             {title}
           </Text>
