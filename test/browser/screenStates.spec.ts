@@ -7,25 +7,43 @@ import { sharedPageTest as test } from './support/test';
 import { formatVariant, type Variant } from './support/Variant';
 
 // The longest words, right-to-left text and the system font each get the narrowest phone.
-// axe runs once per theme.
-const VARIANTS: (Variant & { runsAxe: boolean })[] = [
-  { language: 'en', theme: 'light', width: 430, runsAxe: true },
+// axe runs once per theme. `npm test` skips the tagged variants; `npm run test:variants` runs them.
+const VARIANTS: (Variant & { runsAxe: boolean; tag?: string })[] = [
   { language: 'de', theme: 'dark', width: 320, runsAxe: true },
-  { language: 'ar', theme: 'light', width: 320, runsAxe: false },
-  { language: 'ja', theme: 'dark', width: 320, runsAxe: false },
+  {
+    language: 'en',
+    theme: 'light',
+    width: 430,
+    runsAxe: true,
+    tag: '@variant',
+  },
+  {
+    language: 'ar',
+    theme: 'light',
+    width: 320,
+    runsAxe: false,
+    tag: '@variant',
+  },
+  {
+    language: 'ja',
+    theme: 'dark',
+    width: 320,
+    runsAxe: false,
+    tag: '@variant',
+  },
 ];
 
 for (const state of listScreenStates()) {
-  for (const variant of VARIANTS) {
-    test(`${state.name} ${formatVariant(variant)} renders without problems`, async ({
-      page,
-    }) => {
+  for (const { runsAxe, tag, ...variant } of VARIANTS) {
+    const title = `${state.name} ${formatVariant(variant)} renders without problems`;
+
+    test(title, { tag }, async ({ page }) => {
       await openScreenState(page, state, variant);
 
       expect
         .soft(await findLayoutProblems(page, state.allowedTruncation))
         .toEqual([]);
-      if (variant.runsAxe) {
+      if (runsAxe) {
         expect(await findAccessibilityProblems(page)).toEqual([]);
       }
     });
