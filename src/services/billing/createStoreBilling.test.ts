@@ -72,11 +72,23 @@ describe('buy', () => {
     'looks up an already owned product whose purchase is %s',
     async (_description, purchases, expectedOutcome) => {
       const { billing, billingModule } = setUpBilling(purchases);
+      billingModule.getPurchases.mockResolvedValueOnce([]);
       billingModule.purchaseProduct.mockResolvedValue('alreadyOwned');
 
       expect(await billing.buy('lifetime')).toEqual(expectedOutcome);
     },
   );
+
+  it.each([
+    ['pending', PENDING_LIFETIME],
+    ['completed', LIFETIME],
+  ])('charges nothing while the other plan is %s', async (_state, purchase) => {
+    const { billing, billingModule } = setUpBilling([purchase]);
+
+    await billing.buy('yearly');
+
+    expect(billingModule.purchaseProduct).not.toHaveBeenCalled();
+  });
 
   it('returns the error outcome on a store error', async () => {
     const { billing, billingModule } = setUpBilling();

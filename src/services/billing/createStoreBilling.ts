@@ -38,6 +38,11 @@ export function createStoreBilling(
   }
 
   async function purchaseProduct(productId: string): Promise<PurchaseOutcome> {
+    // A store refuses only a second purchase of the same product. The other plan would charge twice.
+    const existingPurchase = await findPurchase().catch(() => undefined);
+    if (existingPurchase) {
+      return existingPurchase;
+    }
     const status = await billingModule.purchaseProduct(productId);
     switch (status) {
       case 'purchased':
