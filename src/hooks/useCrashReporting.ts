@@ -1,25 +1,8 @@
-import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { CrashReport } from '../services/crash/CrashSink';
+import { useEffect } from 'react';
 import { createCrashReport } from '../services/crash/createCrashReport';
-import { useToast } from '../ui/useToast';
 import { useAppActions } from './useAppStore';
+import { useCrashUpload } from './useCrashUpload';
 import { useServices } from './useServices';
-
-/** Returns a function that uploads a report unless the user has opted out. It never rejects. */
-export function useCrashUpload(): (report: CrashReport) => Promise<void> {
-  const { t } = useTranslation();
-  const { showToast } = useToast();
-  const { sendCrashReport } = useAppActions();
-
-  return useCallback(
-    report =>
-      sendCrashReport(report).catch(() =>
-        showToast({ message: t('app.crashUploadFailed') }),
-      ),
-    [sendCrashReport, showToast, t],
-  );
-}
 
 /** A rejection inside crash reporting would itself be reported, without end. */
 function ignoreWriteFailure(): void {}

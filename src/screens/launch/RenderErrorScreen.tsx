@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCrashUpload } from '../../hooks/useCrashReporting';
+import { useCrashUpload } from '../../hooks/useCrashUpload';
 import type { CrashReport } from '../../services/crash/CrashSink';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';

@@ -1,17 +1,11 @@
-import { createCalculation } from '../../../dev/fixtures/createCalculation';
+import { createEntry } from '../../../test/support/createEntry';
 import { createFormatter } from '../../i18n/createFormatter';
 import { formatShockPhrase } from '../../i18n/formatShockPhrase';
 import { formatShareText } from './formatShareText';
 
 const formatter = createFormatter('en', 'DE');
 
-function createEntry(fields = {}) {
-  return createCalculation({
-    price: 150,
-    createdAt: '2027-01-09T08:00:00.000Z',
-    ...fields,
-  });
-}
+const ENTRY = createEntry('2027-01-09T09:00', { price: 150 });
 
 it.each([
   [
@@ -48,17 +42,17 @@ it.each([
   'writes the first line for %s',
   (_, fields, isPriceIncluded, expectedLine) => {
     expect(
-      formatShareText(createEntry(fields), isPriceIncluded, formatter).split(
-        '\n',
-      )[0],
+      formatShareText(
+        { ...ENTRY, ...fields },
+        isPriceIncluded,
+        formatter,
+      ).split('\n')[0],
     ).toBe(expectedLine);
   },
 );
 
 it('includes the phrase of the entry', () => {
-  const entry = createEntry();
-
-  expect(formatShareText(entry, false, formatter)).toContain(
-    formatShockPhrase(entry, formatter),
+  expect(formatShareText(ENTRY, false, formatter)).toContain(
+    formatShockPhrase(ENTRY, formatter),
   );
 });

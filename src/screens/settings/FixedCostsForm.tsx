@@ -4,7 +4,7 @@ import { calculateDisposableHourlyRate } from '../../domain/profile/calculateHou
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Text } from '../../ui/Text';
-import { RatePreview } from './RatePreview';
+import { HourlyRatePreview } from './HourlyRatePreview';
 import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
 
 export function FixedCostsForm({ onSaved }: ProfileEditorProps) {
@@ -21,7 +21,7 @@ export function FixedCostsForm({ onSaved }: ProfileEditorProps) {
         hint={t('settings.fixedCosts.optional')}
         currency={profile.currency}
       />
-      <RatePreview
+      <HourlyRatePreview
         label={t('settings.fixedCosts.hourlyRate')}
         hourlyRate={preview && calculateDisposableHourlyRate(preview)}
         currency={profile.currency}

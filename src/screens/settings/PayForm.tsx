@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PayField } from '../../components/PayField';
 import { calculateHourlyRate } from '../../domain/profile/calculateHourlyRate';
 import { Button } from '../../ui/Button';
-import { RatePreview } from './RatePreview';
+import { HourlyRatePreview } from './HourlyRatePreview';
 import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
 
 export function PayForm({ onSaved }: ProfileEditorProps) {
@@ -14,7 +14,7 @@ export function PayForm({ onSaved }: ProfileEditorProps) {
   return (
     <>
       <PayField control={control} currency={profile.currency} />
-      <RatePreview
+      <HourlyRatePreview
         label={t('settings.hourlyRate')}
         hourlyRate={preview && calculateHourlyRate(preview)}
         currency={profile.currency}

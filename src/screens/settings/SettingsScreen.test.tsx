@@ -104,7 +104,7 @@ describe('pay, hours and bills', () => {
       await screen.findByText(/^Couldn't save/, {
         includeHiddenElements: true,
       }),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Net monthly salary')).toHaveDisplayValue(
       '3500',
     );
@@ -118,7 +118,7 @@ describe('pay, hours and bills', () => {
 
     expect(
       await screen.findByText('Discard', { includeHiddenElements: true }),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 });
 

@@ -4,7 +4,7 @@ import { findCountry } from '../../data/countries';
 import { calculateHourlyRate } from '../../domain/profile/calculateHourlyRate';
 import { getDefaultWeeklyHours } from '../../domain/profile/getDefaultWeeklyHours';
 import { Button } from '../../ui/Button';
-import { RatePreview } from './RatePreview';
+import { HourlyRatePreview } from './HourlyRatePreview';
 import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
 
 export function WeeklyHoursForm({ onSaved }: ProfileEditorProps) {
@@ -23,7 +23,7 @@ export function WeeklyHoursForm({ onSaved }: ProfileEditorProps) {
           findCountry(profile.country),
         )}
       />
-      <RatePreview
+      <HourlyRatePreview
         label={t('settings.hourlyRate')}
         hourlyRate={preview && calculateHourlyRate(preview)}
         currency={profile.currency}

@@ -6,14 +6,18 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/tokens';
 
-interface RatePreviewProps {
+interface HourlyRatePreviewProps {
   label: string;
   /** Absent while the form is invalid. The card stays, so that the sheet keeps its height. */
   hourlyRate: number | undefined;
   currency: string;
 }
 
-export function RatePreview({ label, hourlyRate, currency }: RatePreviewProps) {
+export function HourlyRatePreview({
+  label,
+  hourlyRate,
+  currency,
+}: HourlyRatePreviewProps) {
   const { formatMoney } = useFormatter();
   return (
     <Card accessible tone="primary" padding="md" style={styles.card}>
