@@ -1,5 +1,5 @@
-import { createAppStore } from '../../src/store/createAppStore';
 import { INITIAL_APP_DATA } from '../../src/storage/AppData';
+import { createAppStore } from '../../src/store/createAppStore';
 import type { TestServices } from './createTestServices';
 
 /** Hydrates a new store on `services`, as a launch does, without rendering anything. */
