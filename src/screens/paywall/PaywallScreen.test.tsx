@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/support/renderApp';
 import { renderPaywall } from '../../../test/support/renderPaywall';
 import {
-  openTab,
+  typeInField,
   pressButton,
   pressLink,
   pressRadio,
@@ -205,13 +205,15 @@ describe('navigation', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
-  it('leads from the scan limit to Home on "Enter a price instead"', async () => {
+  it('returns to the typed price on "Enter a price instead"', async () => {
     await renderApp({ fixture: 'scanLimit' });
-    await openTab('Stats');
     await pressButton('Scan an object');
+    await pressButton('Enter a price instead');
+    await typeInField('Price', '42');
+    await pressButton('Get unlimited scans');
 
     await pressButton('Enter a price instead');
 
-    expect(screen.getByLabelText('What does it cost?')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('42');
   });
 });

@@ -66,7 +66,7 @@ export function PremiumOffer({ reason }: { reason: PaywallReason }) {
             variant="text"
             isCompact
             label={t('premium.enterPrice')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+            onPress={() => navigation.goBack()}
           />
         )}
       </Row>
