@@ -1,7 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Sheet, type SheetProps } from '../ui/Sheet';
+import { DiscardDialog } from './DiscardDialog';
 
 const SetIsDirtyContext = createContext<((isDirty: boolean) => void) | null>(
   null,
@@ -19,7 +18,6 @@ export function FormSheet(props: Omit<SheetProps, 'canSwipeToClose'>) {
 }
 
 function OpenFormSheet({ onClose, children, ...sheetProps }: SheetProps) {
-  const { t } = useTranslation();
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -32,13 +30,8 @@ function OpenFormSheet({ onClose, children, ...sheetProps }: SheetProps) {
       >
         <SetIsDirtyContext value={setIsDirty}>{children}</SetIsDirtyContext>
       </Sheet>
-      <ConfirmDialog
+      <DiscardDialog
         isOpen={isConfirming}
-        isDestructive
-        title={t('app.discard.title')}
-        message={t('app.discard.message')}
-        confirmLabel={t('app.discard.confirm')}
-        cancelLabel={t('app.discard.cancel')}
         onConfirm={onClose}
         onCancel={() => setIsConfirming(false)}
       />

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-import {
-  getPriceField,
-  openScanner,
-  pressButton,
-  typePrice,
-} from '../support/scannerSteps';
+import { getPriceField, openScanner, typePrice } from '../support/scannerSteps';
+import { pressButton } from '../support/userActions';
 
 async function openScannerWithoutPermission() {
   await renderApp({

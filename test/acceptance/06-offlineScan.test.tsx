@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-import { pressButton, scanObject } from '../support/scannerSteps';
+import { scanObject } from '../support/scannerSteps';
 import { simulateOffline } from '../support/simulateOffline';
+import { pressButton } from '../support/userActions';
 
 async function scanHeadphonesOffline() {
   await renderApp({ configureFakes: simulateOffline });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-import { openScanner, pressButton } from '../support/scannerSteps';
+import { openScanner } from '../support/scannerSteps';
+import { pressButton } from '../support/userActions';
 
 describe('Acceptance check 7: Scan limit', () => {
   it('shows the Paywall on the sixth scan of the day', async () => {

@@ -1,7 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
 }
 
 export async function pressRadio(name: string | RegExp): Promise<void> {

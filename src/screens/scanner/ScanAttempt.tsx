@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import type { CameraPermission } from '../../services/camera/Camera';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ScanFlow } from './ScanFlow';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { usePriceDraft } from './usePriceDraft';
@@ -33,7 +33,7 @@ export function ScanAttempt({
         draft={draft}
         onRestart={requestRestart}
       />
-      <ConfirmDialog {...dialogProps} />
+      <DiscardDialog {...dialogProps} />
     </>
   );
 }

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/support/renderApp';
-import {
-  openScanner,
-  pressButton,
-  scanObject,
-} from '../../../test/support/scannerSteps';
+import { openScanner, scanObject } from '../../../test/support/scannerSteps';
+import { pressButton } from '../../../test/support/userActions';
 
 const PAYWALL_MESSAGE = "You've used today's 5 free scans.";
 

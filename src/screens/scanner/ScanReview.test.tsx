@@ -3,10 +3,10 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   getPriceField,
-  pressButton,
   scanObject,
   typePrice,
 } from '../../../test/support/scannerSteps';
+import { pressButton } from '../../../test/support/userActions';
 
 const VIEWFINDER_HINT = 'Fill the frame with one object';
 

@@ -11,10 +11,10 @@ import { renderApp } from '../../../test/support/renderApp';
 import {
   getPriceField,
   openScanner,
-  pressButton,
   scanObject,
   typePrice,
 } from '../../../test/support/scannerSteps';
+import { pressButton } from '../../../test/support/userActions';
 
 const VIEWFINDER_HINT = 'Fill the frame with one object';
 

@@ -1,11 +1,9 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../navigation/routes';
 
 /** Asks before a typed price is lost, by leaving the screen or by an action given to `confirmDiscard`. */
 export function useDiscardConfirmation(hasTypedPrice: boolean) {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
   const [request, setRequest] = useState<{ discardPrice: () => void }>();
@@ -23,11 +21,6 @@ export function useDiscardConfirmation(hasTypedPrice: boolean) {
 
   const dialogProps = {
     isOpen: request !== undefined,
-    isDestructive: true,
-    title: t('scanner.discard.title'),
-    message: t('scanner.discard.message'),
-    confirmLabel: t('app.discard.confirm'),
-    cancelLabel: t('app.discard.cancel'),
     onCancel: () => setRequest(undefined),
     onConfirm: () => {
       setRequest(undefined);

@@ -13,8 +13,8 @@ import { CategoryChartCard } from './CategoryChartCard';
 import { DecisionSplitCard } from './DecisionSplitCard';
 import { EntryAverageChart } from './EntryAverageChart';
 import { LockedChartsCard } from './LockedChartsCard';
+import { SkippedTimeCard } from './SkippedTimeCard';
 import { SpendingCards } from './SpendingCards';
-import { TimeKeptCard } from './TimeKeptCard';
 import { WeeklyTotalChart } from './WeeklyTotalChart';
 
 const MONDAY = 1;
@@ -39,7 +39,7 @@ function StatsContent({ calculations }: { calculations: Calculation[] }) {
     >
       <SpendingCards stats={stats} />
       {isPremium && <WeeklyTotalChart stats={stats} />}
-      <TimeKeptCard calculations={calculations} />
+      <SkippedTimeCard calculations={calculations} />
       {isPremium ? (
         <>
           <CategoryChartCard calculations={calculations} />

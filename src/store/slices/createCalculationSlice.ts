@@ -15,7 +15,7 @@ import type { SliceContext } from '../SliceContext';
 
 const MAX_RECENT_CURRENCY_COUNT = 4;
 
-export type CalculationDetails = Partial<
+type CalculationDetails = Partial<
   Pick<Calculation, 'label' | 'category' | 'recurrence' | 'expectedUseCount'>
 >;
 

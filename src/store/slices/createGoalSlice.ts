@@ -6,7 +6,7 @@ import type {
 import { requireProfile } from '../AppState';
 import type { SliceContext } from '../SliceContext';
 
-export type GoalInput = Pick<SavingsGoal, 'kind' | 'name' | 'targetAmount'>;
+type GoalInput = Pick<SavingsGoal, 'kind' | 'name' | 'targetAmount'>;
 
 export function createGoalSlice({
   persistence,

@@ -109,9 +109,7 @@ export const STATES: ScreenState[] = [
     async runSteps(context) {
       await scanAndTypePrice(context, '89');
       await pressButton(context, context.t('scanner.retake'));
-      await context.page
-        .getByText(context.t('scanner.discard.message'))
-        .waitFor();
+      await context.page.getByText(context.t('app.discard.message')).waitFor();
     },
   },
   { name: 'search', runSteps: context => scanAndSearch(context, '') },

@@ -3,10 +3,13 @@ import type { TFunction } from 'i18next';
 import type { PreviewParameters } from '../../../dev/preview/previewSettings';
 import type { Language } from '../../../src/domain/Language';
 
-export interface StepContext {
+export interface PageContext {
   page: Page;
   /** Translates into the language of the variant under test. */
   t: TFunction;
+}
+
+export interface StepContext extends PageContext {
   language: Language;
 }
 

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { ChallengeAnswer } from '../../../src/domain/challenge/ChallengeAttempt';
-import type { StepContext } from './ScreenState';
+import type { PageContext } from './ScreenState';
 
-type Context = Pick<StepContext, 'page' | 't'>;
-
-export async function openChallenge({ page, t }: Context): Promise<void> {
+export async function openChallenge({ page, t }: PageContext): Promise<void> {
   await page.getByRole('tab', { name: t('tabs.challenge') }).click();
   await page.getByRole('slider').waitFor();
 }
@@ -20,7 +18,7 @@ export async function tapSlider(
 }
 
 export async function answerChallenge(
-  { page, t }: Context,
+  { page, t }: PageContext,
   answer: ChallengeAnswer,
 ): Promise<void> {
   await page
@@ -31,7 +29,7 @@ export async function answerChallenge(
     .waitFor();
 }
 
-export async function closeReveal({ page, t }: Context): Promise<void> {
+export async function closeReveal({ page, t }: PageContext): Promise<void> {
   await page
     .getByRole('button', { name: t('common.done'), exact: true })
     .click();

@@ -1,6 +1,4 @@
-import type { StepContext } from './ScreenState';
-
-type PageContext = Pick<StepContext, 'page' | 't'>;
+import type { PageContext } from './ScreenState';
 
 export async function openSettings({ page, t }: PageContext): Promise<void> {
   await page.getByRole('button', { name: t('home.settings') }).click();

@@ -1,7 +1,7 @@
-import type { StepContext } from './ScreenState';
+import type { PageContext } from './ScreenState';
 
 export async function openTab(
-  { page, t }: Pick<StepContext, 'page' | 't'>,
+  { page, t }: PageContext,
   tab: 'history' | 'stats',
 ): Promise<void> {
   const name = t(`tabs.${tab}`);

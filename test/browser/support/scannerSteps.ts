@@ -1,14 +1,9 @@
-import type { StepContext } from './ScreenState';
+import type { PageContext } from './ScreenState';
 
 /** Compiling the WebAssembly runtime and the model is slow on a busy machine. */
 const MODEL_TIMEOUT_MILLISECONDS = 60_000;
 
-type ScannerStepContext = Pick<StepContext, 'page' | 't'>;
-
-export async function openScanner({
-  page,
-  t,
-}: ScannerStepContext): Promise<void> {
+export async function openScanner({ page, t }: PageContext): Promise<void> {
   page.setDefaultTimeout(MODEL_TIMEOUT_MILLISECONDS);
   await page
     .getByRole('button', { name: t('tabs.scan'), exact: true })
@@ -17,10 +12,7 @@ export async function openScanner({
 }
 
 /** Opens the Scanner, captures the camera's sample photo and waits for the review. */
-export async function scanSamplePhoto({
-  page,
-  t,
-}: ScannerStepContext): Promise<void> {
+export async function scanSamplePhoto({ page, t }: PageContext): Promise<void> {
   await openScanner({ page, t });
   await page.getByRole('button', { name: t('scanner.capture') }).click();
   await page.getByRole('button', { name: t('scanner.retake') }).waitFor();

@@ -13,7 +13,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
-export function TimeKeptCard({
+export function SkippedTimeCard({
   calculations,
 }: {
   calculations: Calculation[];
