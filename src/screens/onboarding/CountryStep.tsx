@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useCountryOptions } from '../../components/useCountryOptions';
-import { findCountry } from '../../data/countries';
 import { useAppActions, useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
@@ -30,6 +29,19 @@ export function CountryStep({ navigation }: StepProps) {
     pinnedCountry,
   ]);
 
+  // Continue never confirms a selection that the search hides. A single match needs no tap.
+  const visibleChoice =
+    options.length === 1
+      ? options[0]
+      : options.find(({ value }) => value === selectedCountry);
+
+  function openContractStep() {
+    if (visibleChoice) {
+      setDraftLocale({ country: visibleChoice.value });
+      navigation.navigate('Contract');
+    }
+  }
+
   function changeQuery(text: string) {
     setQuery(text);
     setPinnedCountry(selectedCountry);
@@ -47,8 +59,8 @@ export function CountryStep({ navigation }: StepProps) {
       footer={
         <Button
           label={t('common.continue')}
-          isDisabled={!findCountry(selectedCountry)}
-          onPress={() => navigation.navigate('Contract')}
+          isDisabled={!visibleChoice}
+          onPress={openContractStep}
         />
       }
     >
@@ -68,7 +80,7 @@ export function CountryStep({ navigation }: StepProps) {
       </Stack>
       <PickerList
         options={options}
-        selectedValue={selectedCountry}
+        selectedValue={visibleChoice?.value}
         onSelect={selectCountry}
         emptyMessage={t('settings.country.empty')}
       />

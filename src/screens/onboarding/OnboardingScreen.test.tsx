@@ -35,6 +35,28 @@ async function changeCountryFromPayStep(countryName) {
   await pressButton('Continue');
 }
 
+describe('country search', () => {
+  it('continues with its only match without a tap on it', async () => {
+    await renderStep('country');
+    await typeInField('Search countries', 'Egypt');
+
+    await pressButton('Continue');
+    await pressButton('Continue');
+
+    expect(
+      screen.getByRole('button', { name: 'Currency, EGP' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('cannot continue with a selection that it hides', async () => {
+    await renderStep('country');
+
+    await typeInField('Search countries', 'united');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+});
+
 describe('language step', () => {
   it('preselects the first supported device language', async () => {
     await renderStep('language', { languageCodes: ['nl', 'fr'] });
