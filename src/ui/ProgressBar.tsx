@@ -27,7 +27,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     height: BAR_HEIGHT,
     borderRadius: RADII.pill,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.track,
   },
   fill: {
     height: BAR_HEIGHT,

@@ -51,11 +51,7 @@ test.describe('the review at 320×568', () => {
     });
   });
 
-  test('scrolls to the price tiers', async ({ page }) => {
-    await page.getByText('Which one is it?').hover();
-
-    await page.mouse.wheel(0, 600);
-
+  test('shows the price tiers without scrolling', async ({ page }) => {
     await expect(page.getByRole('radio', { name: 'High-end' })).toBeInViewport({
       ratio: 1,
     });

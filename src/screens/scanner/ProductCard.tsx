@@ -8,6 +8,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/useIsNarrowWindow';
 import { usePriceEstimator } from './usePriceEstimator';
 
 interface ProductCardProps {
@@ -26,6 +27,7 @@ export function ProductCard({
 }: ProductCardProps) {
   const { t, language, formatMoney, formatPercent } = useFormatter();
   const { currency } = useProfile();
+  const isNarrow = useIsNarrowWindow();
   const estimatePrices = usePriceEstimator();
 
   const typicalPrice = (
@@ -54,9 +56,11 @@ export function ProductCard({
         <Row gap="sm">
           <ProgressBar fraction={confidence} style={styles.confidenceBar} />
           <Text variant="caption" color="textSecondary">
-            {t('scanner.candidates.match', {
-              percent: formatPercent(confidence),
-            })}
+            {isNarrow
+              ? formatPercent(confidence)
+              : t('scanner.candidates.match', {
+                  percent: formatPercent(confidence),
+                })}
           </Text>
         </Row>
       )}

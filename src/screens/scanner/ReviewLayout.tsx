@@ -1,9 +1,6 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardEvents,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Row } from '../../ui/Row';
 import { RADII, SCREEN_GUTTER, SPACING } from '../../ui/tokens';
@@ -13,7 +10,7 @@ import { FrozenPhoto } from './FrozenPhoto';
 interface ReviewLayoutProps {
   photoUri: string;
   children: ReactNode;
-  /** Follows `children`, and scrolls into view when the keyboard opens. */
+  /** Stays visible below `children`, on a small phone and with the keyboard open. */
   editor: ReactNode;
   /** Stay below the scrolling content and above the keyboard. */
   buttons: ReactNode;
@@ -28,15 +25,6 @@ export function ReviewLayout({
 }: ReviewLayoutProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const scrollRef = useRef<ScrollView>(null);
-  const editorOffset = useRef(0);
-
-  useEffect(() => {
-    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollTo({ y: editorOffset.current }),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <KeyboardAvoidingView
@@ -48,19 +36,20 @@ export function ReviewLayout({
       <FrozenPhoto uri={photoUri} />
       <View style={[styles.panel, { paddingBottom: bottomInset }]}>
         <ScrollView
-          ref={scrollRef}
+          style={styles.choices}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
           {children}
-          <View
-            onLayout={event => {
-              editorOffset.current = event.nativeEvent.layout.y;
-            }}
-          >
-            {editor}
-          </View>
+        </ScrollView>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
+          {editor}
         </ScrollView>
         <Row canWrap gap="sm" style={styles.buttons}>
           {buttons}
@@ -79,6 +68,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
+  // Gives up its height first, so that the editor scrolls only when it alone does not fit.
+  choices: { flexShrink: 1000 },
   content: {
     gap: SPACING.xs,
     paddingHorizontal: SCREEN_GUTTER,

@@ -36,6 +36,14 @@ describe('the fifth scan', () => {
     expect(screen.getByText('Which one is it?')).toBeOnTheScreen();
   });
 
+  it('keeps its estimate under the Paywall that Retake opens', async () => {
+    await pressButton('Retake');
+
+    await pressButton('Enter a price instead');
+
+    expect(screen.getByText('Which one is it?')).toBeOnTheScreen();
+  });
+
   it('keeps its Result', async () => {
     await pressButton('Confirm');
 

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { NewRewardCards } from '../../components/NewRewardCards';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useRootNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -11,6 +12,7 @@ import { PriceEditor } from './PriceEditor';
 import { ProductSelector } from './ProductSelector';
 import { ReviewLayout } from './ReviewLayout';
 import type { PriceDraft } from './usePriceDraft';
+import { useRemainingScanCount } from './useRemainingScanCount';
 import type { ScanResult } from './useScan';
 
 interface ScanReviewProps {
@@ -29,6 +31,8 @@ export function ScanReview({
   onRetake,
 }: ScanReviewProps) {
   const { t, language } = useFormatter();
+  const navigation = useRootNavigation();
+  const remainingScanCount = useRemainingScanCount();
   const isRecognized = outcome === 'recognized';
   const title = isRecognized
     ? t('scanner.candidates.title')
@@ -38,6 +42,15 @@ export function ScanReview({
     topName ? t('scanner.candidates.announcement', { name: topName }) : title,
   );
   useAndroidBackButton(onRetake);
+
+  // The Paywall opens over the review, so the estimate of the last free scan is kept.
+  function retakePhoto(): void {
+    if (remainingScanCount === 0) {
+      navigation.navigate('Paywall', { reason: 'scanLimit' });
+    } else {
+      onRetake();
+    }
+  }
 
   function confirmPrice(): void {
     draft.saveDraft(isRecognized ? 'scan' : 'manual');
@@ -52,7 +65,7 @@ export function ScanReview({
           <Button
             variant="secondary"
             label={t('scanner.retake')}
-            onPress={onRetake}
+            onPress={retakePhoto}
             style={styles.retakeButton}
           />
           <Button
