@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { getCountryName, listCountriesWithCurrency } from '../data/countries';
 import {
   CURRENCY_CODES,
   getCurrencyName,
@@ -35,6 +36,9 @@ export function CurrencyPicker({
     return [
       ...getCurrencySymbols(currency),
       getCurrencyName(currency, language),
+      ...listCountriesWithCurrency(currency).map(country =>
+        getCountryName(country, language),
+      ),
     ];
   }
 

@@ -9,6 +9,8 @@ import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { CurrencyPicker } from './CurrencyPicker';
 
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
+
 interface PriceCurrencySelectorProps {
   currency: string;
   onSelect: (currency: string) => void;
@@ -52,7 +54,11 @@ export function PriceCurrencySelector({
         onClose={() => setIsOpen(false)}
         selectedCurrency={currency}
         onSelect={onSelect}
-        suggestedCurrencies={[profile.currency, ...recentCurrencies]}
+        suggestedCurrencies={[
+          profile.currency,
+          ...recentCurrencies,
+          ...COMMON_CURRENCIES,
+        ]}
         hasRate={hasRate}
         notice={rateCache ? undefined : <MissingRatesNotice />}
       />

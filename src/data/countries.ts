@@ -30,6 +30,10 @@ export function findCountry(code: string): Country | undefined {
   return COUNTRIES.get(code);
 }
 
+export function listCountriesWithCurrency(currency: string): string[] {
+  return COUNTRY_CODES.filter(code => findCountry(code)?.currency === currency);
+}
+
 export function getCountryName(code: string, language: Language): string {
   return NAMES[language][code] ?? code;
 }

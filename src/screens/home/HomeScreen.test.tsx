@@ -16,6 +16,7 @@ import {
   openSettings,
   pressButton,
   pressRadio,
+  typeInField,
 } from '../../../test/support/userActions';
 import * as tabHeaderModule from '../../ui/TabHeader';
 
@@ -154,6 +155,15 @@ describe('Convert', () => {
     expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
     expect(screen.getByTestId('price-input')).toHaveDisplayValue('150');
   });
+});
+
+it('finds a currency by the name of its country', async () => {
+  await renderApp();
+  await openCurrencyPicker();
+
+  await typeInField('Search currencies', 'portugal');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/EUR/);
 });
 
 describe('exchange rates', () => {
