@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { Calculation } from '../domain/calculation/Calculation';
 import { formatShockPhrase } from '../i18n/formatShockPhrase';
 import { useFormatter } from '../i18n/useFormatter';
@@ -9,9 +8,7 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
-
-/** On a narrower screen the phrase needs the illustration's width to fit on three lines. */
-const MIN_WIDTH_FOR_ILLUSTRATION = 375;
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 
 export function ShockPhraseCard({
   calculation,
@@ -21,7 +18,8 @@ export function ShockPhraseCard({
   action?: ReactNode;
 }) {
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  // In a narrow window the phrase needs the illustration's width to fit on three lines.
+  const isNarrow = useIsNarrowWindow();
   const phrase = formatShockPhrase(calculation, formatter);
   const [initialPhraseId] = useState(calculation.phraseId);
   const isPhraseReplaced = calculation.phraseId !== initialPhraseId;
@@ -30,9 +28,7 @@ export function ShockPhraseCard({
   return (
     <Card tone="warning" padding="md">
       <Row gap="sm">
-        {width / fontScale >= MIN_WIDTH_FOR_ILLUSTRATION && (
-          <Illustration name="astonished_face" size={40} />
-        )}
+        {!isNarrow && <Illustration name="astonished_face" size={40} />}
         <Stack flex={1}>
           <Text variant="bodyStrong" testID="shock-phrase">
             {phrase}

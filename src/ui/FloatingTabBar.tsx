@@ -66,7 +66,8 @@ export function FloatingTabBar({ items, centerButton }: FloatingTabBarProps) {
 
   // The container includes the raised button, because Android drops touches outside a parent's bounds.
   return (
-    <View style={[styles.container, { bottom: bottomInset }]}>
+    <View style={[styles.container, { paddingBottom: bottomInset }]}>
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {tabs.slice(0, centerIndex)}
         <View style={styles.centerGap} />
@@ -86,10 +87,21 @@ export function FloatingTabBar({ items, centerButton }: FloatingTabBarProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     position: 'absolute',
-    left: SCREEN_GUTTER,
-    right: SCREEN_GUTTER,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SCREEN_GUTTER,
     paddingTop: CENTER_BUTTON_OFFSET,
     pointerEvents: 'box-none',
+  },
+  // Hides content that would scroll between the bar and the bottom of the screen.
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    top: CENTER_BUTTON_OFFSET + TAB_BAR_HEIGHT / 2,
+    backgroundColor: colors.background,
   },
   bar: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { AmountInput } from '../../components/AmountInput';
 import { PriceCurrencySelector } from '../../components/PriceCurrencySelector';
 import { RecurrenceSheet } from '../../components/RecurrenceSheet';
@@ -18,9 +18,13 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { WorkTimePreview } from './WorkTimePreview';
 
+/** With less room beside the selectors, the label takes a line of its own. */
+const MIN_LABEL_WIDTH = 64;
+
 /** Holds the state of the price form, so that typing re-renders only this card. */
 export function ConverterCard() {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const navigation = useRootNavigation();
   const {
     form,
@@ -52,7 +56,11 @@ export function ConverterCard() {
   return (
     <HeroCard gap="md">
       <Row canWrap gap="xs" justify="between">
-        <Text variant="caption" color="onHeroSecondary" style={styles.label}>
+        <Text
+          variant="caption"
+          color="onHeroSecondary"
+          style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        >
           {t('home.priceLabel')}
         </Text>
         <Row canWrap gap="sm">
@@ -125,7 +133,7 @@ export function ConverterCard() {
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 0, flexBasis: 64 },
+  label: { flexGrow: 1, flexShrink: 0 },
   convertButton: { flexGrow: 12 },
   scanButton: { flexGrow: 1 },
 });

@@ -1,5 +1,3 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +7,17 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppActions, useAppStore } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { requireCalculation } from '../../store/AppState';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { DecisionSection } from './DecisionSection';
 import { PerspectiveSection } from './PerspectiveSection';
 import { ResultCard } from './ResultCard';
+import { ResultFooter } from './ResultFooter';
 import { ResultSharePreview } from './ResultSharePreview';
 import { UnitBreakdown } from './UnitBreakdown';
 
-export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
+export function ResultScreen({ route }: RootScreenProps<'Result'>) {
   const { t } = useTranslation();
   const calculation = useAppStore(state =>
     requireCalculation(state, route.params.calculationId),
@@ -29,25 +26,11 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const runAction = useActionRunner();
   const [isSharing, setIsSharing] = useState(false);
 
-  const footer = (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        icon={Share}
-        label={t('common.share')}
-        onPress={() => setIsSharing(true)}
-      />
-      {/* popTo returns to a Scanner in the stack, or else replaces this screen with one. */}
-      <Button
-        icon={ScanLine}
-        label={t('result.scanAnother')}
-        onPress={() => navigation.popTo('Scanner')}
-      />
-    </ButtonRow>
-  );
-
   return (
-    <Screen header={<BackHeader title={t('result.title')} />} footer={footer}>
+    <Screen
+      header={<BackHeader title={t('result.title')} />}
+      footer={<ResultFooter onShare={() => setIsSharing(true)} />}
+    >
       <ResultCard calculation={calculation} />
       <ShockPhraseCard
         calculation={calculation}

@@ -14,7 +14,7 @@ import { ProductPrice } from './ProductPrice';
 
 /** In a shorter window, the tall layout would push Less and More behind the tab bar. */
 const MIN_HEIGHT_FOR_TALL_LAYOUT = 780;
-const ILLUSTRATION_HEIGHT_FRACTIONS = { compact: 0.085, tall: 0.15 };
+const ILLUSTRATION_HEIGHT_FRACTIONS = { compact: 0.085, tall: 0.12 };
 
 interface ProductHeroProps {
   item: ChallengeItem;
@@ -23,11 +23,11 @@ interface ProductHeroProps {
 
 export function ProductHero({ item, convertedPrice }: ProductHeroProps) {
   const { t, language } = useFormatter();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const name = getChallengeName(item, language);
   const categoryName = t(`categories.${item.category}`);
 
-  if (height < MIN_HEIGHT_FOR_TALL_LAYOUT) {
+  if (height / fontScale < MIN_HEIGHT_FOR_TALL_LAYOUT) {
     return (
       <HeroCard
         accessible
