@@ -19,7 +19,8 @@ function restartApp(): void {
 
 async function resetApp(): Promise<void> {
   await persistentStorage.clear();
-  window.parent.location.assign(window.parent.location.pathname);
+  FIELDS.forEach(({ name }) => writePreviewParameter(name, ''));
+  restartApp();
 }
 
 export function DataControls() {
