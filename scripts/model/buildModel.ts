@@ -1,4 +1,5 @@
 import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { convertBackbone } from './backbone/convertBackbone';
 import { embedPhotos } from './backbone/embedPhotos';
@@ -7,6 +8,7 @@ import { createPriorOutput, createProductOutput } from './head/modelOutputs';
 import { trainHead } from './head/trainHead';
 import { PRODUCT_LABELS } from './modelLabels';
 import { LABELS_PATH, MODEL_PATH } from './modelPaths';
+import { createCompositePhotos } from './photos/createCompositePhotos';
 import { listPhotos } from './photos/listPhotos';
 import { runCommand } from './runCommand';
 import { serializeModel } from './tflite/serializeModel';
@@ -39,7 +41,15 @@ async function buildModel(): Promise<void> {
   if (values.baseline) {
     writeOutput(values.baseline, serializeModel(createPriorOutput(backbone)));
   }
-  const embeddedPhotos = await embedPhotos(backbone, photos, values.cache);
+  const compositePhotos = await createCompositePhotos(
+    photos,
+    path.join(values.cache, 'composites'),
+  );
+  const embeddedPhotos = await embedPhotos(
+    backbone,
+    [...photos, ...compositePhotos],
+    values.cache,
+  );
   const head = trainHead(backbone.classifier, embeddedPhotos);
   writeOutput(MODEL_PATH, serializeModel(createProductOutput(backbone, head)));
   writeOutput(LABELS_PATH, `${JSON.stringify(PRODUCT_LABELS, null, 2)}\n`);

@@ -5,16 +5,12 @@ import {
   applyBinary,
   applyFullyConnected,
   applySoftmax,
+  applySubtraction,
   applyUnary,
   createVector,
 } from '../tflite/operators';
-import {
-  PRIOR_FLOOR,
-  PRIOR_WEIGHT,
-  TEMPERATURE,
-  UNTRAINED_BONUS,
-} from './headSettings';
-import type { HeadRow } from './trainHead';
+import { GATE, PRIOR_FLOOR, UNTRAINED_BONUS } from './headSettings';
+import type { Head } from './trainHead';
 
 /** The prior: each label's summed ImageNet probabilities. */
 export function createPriorOutput({
@@ -28,38 +24,82 @@ export function createPriorOutput({
   return applyFullyConnected(classProbabilities, CLASS_MEMBERSHIP_ROWS, zeros);
 }
 
-/** The shipped output: a mixture of the prior and the head's correction of it. */
-export function createProductOutput(
-  backbone: Backbone,
-  head: HeadRow[],
-): GraphTensor {
-  const prior = createPriorOutput(backbone);
-  const { offset, slope } = UNTRAINED_BONUS;
+/** Returns `value` for each label without training photos, and 0 for the others. */
+function createUntrainedMask(head: Head, value: number): Float32Array {
+  return Float32Array.from(head.photoCounts, count =>
+    count === 0 ? value : 0,
+  );
+}
 
+function createHeadLogits(head: Head, embedding: GraphTensor): GraphTensor {
+  const features = applyUnary(
+    'L2_NORMALIZATION',
+    applySubtraction(embedding, createVector(head.meanEmbedding)),
+  );
+  const zeros = head.weightRows.map(() => 0);
+  return applyFullyConnected(features, head.weightRows, zeros);
+}
+
+/** The prior, corrected by the head. */
+function createPosterior(
+  head: Head,
+  prior: GraphTensor,
+  headLogits: GraphTensor,
+): GraphTensor {
   const priorLogits = applyUnary(
     'LOG',
     applyBinary('ADD', prior, createVector([PRIOR_FLOOR])),
   );
-  const headLogits = applyFullyConnected(
-    backbone.embedding,
-    head.map(row => row.weights),
-    head.map(row => row.bias + (row.hasTrainingPhotos ? 0 : offset)),
+  const slopes = createVector(createUntrainedMask(head, UNTRAINED_BONUS.slope));
+  const offsets = createVector(
+    createUntrainedMask(head, UNTRAINED_BONUS.offset),
   );
   const bonusLogits = applyBinary(
-    'MUL',
-    prior,
-    createVector(head.map(row => (row.hasTrainingPhotos ? 0 : slope))),
-  );
-  const logits = applyBinary(
     'ADD',
-    applyBinary('ADD', priorLogits, headLogits),
-    bonusLogits,
+    applyBinary('MUL', prior, slopes),
+    offsets,
   );
+  return applySoftmax(
+    applyBinary(
+      'ADD',
+      applyBinary('ADD', priorLogits, headLogits),
+      bonusLogits,
+    ),
+  );
+}
 
-  const posterior = applySoftmax(logits, TEMPERATURE);
-  return applyBinary(
-    'ADD',
-    applyBinary('MUL', posterior, createVector([1 - PRIOR_WEIGHT])),
-    applyBinary('MUL', prior, createVector([PRIOR_WEIGHT])),
+/**
+ * The posterior's share of the output, from 0 to 1. It rises with the head's logits for the labels
+ * that the posterior favours, and falls when the prior peaks on a label without training photos.
+ */
+function createGate(
+  head: Head,
+  prior: GraphTensor,
+  headLogits: GraphTensor,
+  posterior: GraphTensor,
+): GraphTensor {
+  const headTerm = applyFullyConnected(
+    applyBinary('MUL', posterior, headLogits),
+    [Float32Array.from(head.weightRows, () => GATE.headWeight)],
+    [GATE.bias],
   );
+  const untrainedTerm = applyFullyConnected(
+    applyBinary('MUL', prior, prior),
+    [createUntrainedMask(head, GATE.untrainedWeight)],
+    [0],
+  );
+  return applyUnary('LOGISTIC', applyBinary('ADD', headTerm, untrainedTerm));
+}
+
+/** The shipped output: `prior + gate * (posterior - prior)`. */
+export function createProductOutput(
+  backbone: Backbone,
+  head: Head,
+): GraphTensor {
+  const prior = createPriorOutput(backbone);
+  const headLogits = createHeadLogits(head, backbone.embedding);
+  const posterior = createPosterior(head, prior, headLogits);
+  const gate = createGate(head, prior, headLogits, posterior);
+  const correction = applySubtraction(posterior, prior);
+  return applyBinary('ADD', prior, applyBinary('MUL', correction, gate));
 }

@@ -3,7 +3,7 @@ import type { EmbeddedPhoto } from '../backbone/embedPhotos';
 import { getElement } from '../getElement';
 import { CLASS_MEMBERSHIP_ROWS, OUTPUT_LABELS } from '../modelLabels';
 import { fitSoftmaxWeights } from './fitSoftmaxWeights';
-import { PRIOR_FLOOR } from './headSettings';
+import { FEATURE_NORM, LOGIT_MARGIN, PRIOR_FLOOR } from './headSettings';
 import {
   addScaledVector,
   calculateDotProduct,
@@ -11,11 +11,12 @@ import {
   sumValues,
 } from './vectorMath';
 
-/** One output label's linear correction to the prior. */
-export interface HeadRow {
-  weights: Float32Array;
-  bias: number;
-  hasTrainingPhotos: boolean;
+/** A linear correction to the prior, with one weight row and one photo count for each output label. */
+export interface Head {
+  meanEmbedding: Float32Array;
+  /** Applied to the unit vector of `embedding - meanEmbedding`. */
+  weightRows: Float32Array[];
+  photoCounts: number[];
 }
 
 /** Computes from a cached embedding what `createPriorOutput` computes inside the model. */
@@ -41,10 +42,20 @@ function calculateMeanEmbedding(photos: EmbeddedPhoto[]): Float32Array {
   return mean;
 }
 
+function calculateFeatures(
+  embedding: Float32Array,
+  meanEmbedding: Float32Array,
+): Float32Array {
+  const difference = embedding.slice();
+  addScaledVector(difference, meanEmbedding, -1);
+  const norm = Math.hypot(...difference);
+  return difference.map(value => (value * FEATURE_NORM) / norm);
+}
+
 export function trainHead(
   classifier: ImageNetClassifier,
   photos: EmbeddedPhoto[],
-): HeadRow[] {
+): Head {
   const meanEmbedding = calculateMeanEmbedding(photos);
   const photoCounts = OUTPUT_LABELS.map(
     label => photos.filter(photo => photo.label === label).length,
@@ -54,21 +65,20 @@ export function trainHead(
 
   const examples = photos.map(({ embedding, label }) => {
     const labelIndex = OUTPUT_LABELS.indexOf(label);
-    const features = embedding.slice();
-    addScaledVector(features, meanEmbedding, -1);
     return {
-      features,
-      priorLogits: calculatePrior(classifier, embedding).map(probability =>
-        Math.log(probability + PRIOR_FLOOR),
+      features: calculateFeatures(embedding, meanEmbedding),
+      priorLogits: calculatePrior(classifier, embedding).map(
+        (probability, index) =>
+          Math.log(probability + PRIOR_FLOOR) -
+          (index === labelIndex ? LOGIT_MARGIN : 0),
       ),
       labelIndex,
       lossWeight: weightScale / Math.sqrt(getElement(photoCounts, labelIndex)),
     };
   });
 
-  return fitSoftmaxWeights(examples).map((weights, labelIndex) => ({
-    weights,
-    bias: -calculateDotProduct(weights, meanEmbedding),
-    hasTrainingPhotos: getElement(photoCounts, labelIndex) > 0,
-  }));
+  const weightRows = fitSoftmaxWeights(examples).map(row =>
+    row.map(weight => weight * FEATURE_NORM),
+  );
+  return { meanEmbedding, weightRows, photoCounts };
 }

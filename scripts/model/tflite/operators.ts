@@ -9,10 +9,12 @@ const OPERATORS = {
   DEPTHWISE_CONV_2D: { builtinCode: 4, version: 1, optionsType: 2 },
   DEQUANTIZE: { builtinCode: 6, version: 3, optionsType: 0 },
   FULLY_CONNECTED: { builtinCode: 9, version: 1, optionsType: 8 },
+  L2_NORMALIZATION: { builtinCode: 11, version: 1, optionsType: 12 },
   LOGISTIC: { builtinCode: 14, version: 1, optionsType: 0 },
   MUL: { builtinCode: 18, version: 1, optionsType: 21 },
   SOFTMAX: { builtinCode: 25, version: 1, optionsType: 9 },
   MEAN: { builtinCode: 40, version: 1, optionsType: 27 },
+  SUB: { builtinCode: 41, version: 1, optionsType: 28 },
   LOG: { builtinCode: 73, version: 1, optionsType: 0 },
 };
 
@@ -51,7 +53,7 @@ export function createWeights(
 }
 
 export function applyUnary(
-  name: 'LOG' | 'LOGISTIC',
+  name: 'L2_NORMALIZATION' | 'LOG' | 'LOGISTIC',
   input: GraphTensor,
 ): GraphTensor {
   return applyOperator(name, [input], input.shape);
@@ -68,8 +70,15 @@ export function applyBinary(
     : applyOperator(name, [right, left], right.shape);
 }
 
-export function applySoftmax(input: GraphTensor, temperature = 1): GraphTensor {
-  const beta: TableField = { id: 0, type: 'Float32', value: 1 / temperature };
+export function applySubtraction(
+  left: GraphTensor,
+  right: GraphTensor,
+): GraphTensor {
+  return applyOperator('SUB', [left, right], left.shape);
+}
+
+export function applySoftmax(input: GraphTensor): GraphTensor {
+  const beta: TableField = { id: 0, type: 'Float32', value: 1 };
   return applyOperator('SOFTMAX', [input], input.shape, [beta]);
 }
 
