@@ -51,3 +51,9 @@ it.each([
     expected,
   );
 });
+
+it('ends a Latin symbol with a left-to-right mark in Arabic', () => {
+  expect(createMoneyFormatter('ar').formatMoney(20, 'USD')).toContain(
+    'US$\u200e',
+  );
+});

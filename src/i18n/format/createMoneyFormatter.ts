@@ -37,10 +37,14 @@ export function createMoneyFormatter(locale: string) {
 
   /** Returns "€150" or "€3.50". An amount that would round to 0 gets more decimals ("€0.004"). */
   function formatMoney(amount: number, currency: string): string {
-    return formatAmount(amount, selectFractionDigits(amount, currency), {
+    const text = formatAmount(amount, selectFractionDigits(amount, currency), {
       style: 'currency',
       currency,
     });
+    // In right-to-left text, "US$" would display as "$US" without a mark after its sign.
+    return locale.startsWith('ar')
+      ? text.replace(/[A-Z]\p{Sc}/u, '$&\u200e')
+      : text;
   }
 
   /** Has no grouping: deleting a digit from "3,000" would leave "3,00", which parses as 3. */
