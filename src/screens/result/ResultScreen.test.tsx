@@ -92,7 +92,7 @@ describe('Share', () => {
     const app = await renderResult();
     await pressButton('Share');
     await fireEventAsync(
-      await screen.findByRole('switch', { name: 'Include the price' }),
+      await screen.findByLabelText('Include the price'),
       'valueChange',
       true,
     );
