@@ -46,4 +46,6 @@ module.exports = {
   ],
   // With a cold cache, the first render also compiles React Native's lazily loaded modules.
   testTimeout: 180_000,
+  // Each screen suite loads the whole app, so a worker is restarted before it nears the heap limit.
+  workerIdleMemoryLimit: '2GB',
 };
