@@ -141,6 +141,9 @@ export const recordSchemas: {
     premium: z.boolean(),
     productId: id.optional(),
     verifiedAt: timestamp.optional(),
+    pendingPurchase: z
+      .object({ productId: id, requestedAt: timestamp })
+      .optional(),
   }),
   scanCounter: z.object({ date: localDate, count }).nullable(),
   isCrashReportingEnabled: z.boolean(),

@@ -1,7 +1,9 @@
 import type { Timestamp } from '../dates/LocalDate';
+import type { PendingPurchase } from './PendingPurchase';
 
 export interface Entitlement {
   premium: boolean;
   productId?: string;
   verifiedAt?: Timestamp;
+  pendingPurchase?: PendingPurchase;
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/support/renderApp';
 import { renderPaywall } from '../../../test/support/renderPaywall';
 import {
+  openSettings,
   typeInField,
   pressButton,
   pressLink,
@@ -9,6 +10,7 @@ import {
 } from '../../../test/support/userActions';
 
 const BUY_LABEL = 'Buy for €14.99';
+const SUBSCRIBE_LABEL = 'Subscribe for €5.99 a year';
 const SUCCESS_TITLE = 'Premium is yours';
 const UNSUCCESSFUL_OUTCOMES = [
   ['cancelled', "Cancelled. You haven't been charged."],
@@ -73,7 +75,7 @@ describe('plans', () => {
 describe('Buy', () => {
   it.each([
     ['Pay once', BUY_LABEL, 'app.hourtag.premium.lifetime'],
-    ['Yearly', 'Subscribe for €5.99 a year', 'app.hourtag.premium.yearly'],
+    ['Yearly', SUBSCRIBE_LABEL, 'app.hourtag.premium.yearly'],
   ])('stores the entitlement of "%s"', async (planName, label, productId) => {
     const app = await renderPaywall();
 
@@ -155,6 +157,43 @@ describe('a pending payment', () => {
     await waitForCloseDelay();
 
     expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a restart during a pending yearly payment', () => {
+  async function reopenPaywall(time = '2027-01-09T18:00') {
+    const app = await renderPaywall({ now: '2027-01-09T10:00' });
+    app.billing.outcome = 'pending';
+    await pressRadio('Yearly');
+    await pressButton(SUBSCRIBE_LABEL);
+    app.billing.outcome = 'purchased';
+    app.clock.setTime(new Date(time));
+    await app.restartApp();
+    await openSettings();
+    await pressButton(/Get Premium/);
+  }
+
+  it('disables the other plan and says why', async () => {
+    await reopenPaywall();
+
+    expect(screen.getByRole('radio', { name: 'Pay once' })).toBeDisabled();
+    expect(screen.getByText(/paused for up to 24 hours/)).toBeOnTheScreen();
+  });
+
+  it('sells the same plan, since the request may have been declined', async () => {
+    await reopenPaywall();
+
+    await pressButton(SUBSCRIBE_LABEL);
+
+    expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('sells the other plan after 24 hours', async () => {
+    await reopenPaywall('2027-01-10T10:00');
+
+    await pressButton(BUY_LABEL);
+
+    expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
   });
 });
 

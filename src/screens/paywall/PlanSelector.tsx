@@ -7,9 +7,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { PlanCard } from './PlanCard';
-import type { Plan, ProductsState } from './useStoreProducts';
-
-const PLANS: Plan[] = ['lifetime', 'yearly'];
+import { PLANS, type Plan, type ProductsState } from './useStoreProducts';
 
 interface PlanSelectorProps {
   productsState: ProductsState;

@@ -1,13 +1,16 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { appConfig } from '../../config/appConfig';
+import { PENDING_PURCHASE_TIMEOUT_HOURS } from '../../domain/premium/PendingPurchase';
 import {
   useBillingRequest,
   type BillingOutcomeType,
 } from '../../hooks/useBillingRequest';
 import { useRootNavigation, type PaywallReason } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/tokens';
@@ -18,6 +21,7 @@ import { OutcomeNotice } from './OutcomeNotice';
 import { PaywallHero } from './PaywallHero';
 import { PlanSelector } from './PlanSelector';
 import { useIsTallWindow } from './useIsTallWindow';
+import { usePendingPlan } from './usePendingPlan';
 import { useStoreProducts, type Plan } from './useStoreProducts';
 
 /** In a short window the plans precede the benefits, so both prices show without scrolling. */
@@ -26,19 +30,31 @@ export function PremiumOffer({ reason }: { reason: PaywallReason }) {
   const navigation = useRootNavigation();
   const isTallWindow = useIsTallWindow();
   const { productsState, loadProducts } = useStoreProducts();
-  const [plan, setPlan] = useState<Plan>('lifetime');
+  const pendingPlan = usePendingPlan();
+  const [selectedPlan, setSelectedPlan] = useState<Plan>(
+    pendingPlan ?? 'lifetime',
+  );
+  const plan = pendingPlan ?? selectedPlan;
   const [outcomeType, setOutcomeType] = useState<BillingOutcomeType>();
   const { activeRequest, requestPurchase, requestRestore } =
     useBillingRequest(setOutcomeType);
 
   const isPaymentPending = outcomeType === 'pending';
-  // Buying the other plan during a pending payment would charge twice.
   const isPurchaseBlocked = activeRequest !== undefined || isPaymentPending;
 
   const footer = (
     <>
       {outcomeType && !activeRequest && (
         <OutcomeNotice outcomeType={outcomeType} />
+      )}
+      {pendingPlan && !outcomeType && (
+        <Notice
+          tone="warning"
+          icon={Hourglass}
+          message={t('premium.otherPlanPaused', {
+            hours: PENDING_PURCHASE_TIMEOUT_HOURS,
+          })}
+        />
       )}
       {productsState.status === 'failed' ? (
         <Button label={t('common.retry')} onPress={loadProducts} />
@@ -80,8 +96,8 @@ export function PremiumOffer({ reason }: { reason: PaywallReason }) {
       <PlanSelector
         productsState={productsState}
         selectedPlan={plan}
-        isLocked={isPurchaseBlocked}
-        onSelect={setPlan}
+        isLocked={isPurchaseBlocked || pendingPlan !== undefined}
+        onSelect={setSelectedPlan}
       />
       {!isTallWindow && <BenefitList />}
       <LegalLinks />

@@ -5,6 +5,8 @@ import type { StoreProduct } from '../../services/billing/Billing';
 
 export type Plan = keyof typeof appConfig.productIds;
 
+export const PLANS: Plan[] = ['lifetime', 'yearly'];
+
 export type ProductsState =
   | { status: 'loading' | 'failed'; products?: undefined }
   | { status: 'loaded'; products: Record<Plan, StoreProduct> };

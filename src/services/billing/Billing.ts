@@ -16,7 +16,7 @@ export type PurchaseOutcome =
 
 export type RestoreOutcome = PurchaseOutcome | { type: 'nothingToRestore' };
 
-export type StoreEntitlement = Omit<Entitlement, 'verifiedAt'>;
+export type StoreEntitlement = Pick<Entitlement, 'premium' | 'productId'>;
 
 export interface Billing {
   /** Rejects when the store is unreachable or does not know `productId`. */

@@ -1,8 +1,11 @@
+import type { Entitlement } from '../../domain/premium/Entitlement';
+import { getPendingProductId } from '../../domain/premium/PendingPurchase';
 import type {
   PurchaseOutcome,
   RestoreOutcome,
   StoreEntitlement,
 } from '../../services/billing/Billing';
+import type { AppData } from '../../storage/AppData';
 import type { SliceContext } from '../SliceContext';
 
 export function createPremiumSlice({
@@ -13,16 +16,36 @@ export function createPremiumSlice({
   let entitlementRevision = 0;
 
   /**
-   * Never rejects. After a failed write the entitlement applies in memory, because the user has
-   * already paid; the next verification repeats the write.
+   * Never rejects. After a failed write the change applies in memory, because the store has already
+   * accepted the purchase; the next verification repeats the write.
    */
+  function updateEntitlement(
+    getEntitlement: (current: Entitlement) => Entitlement,
+  ): Promise<void> {
+    const getChanges = ({ entitlement }: AppData) => ({
+      entitlement: getEntitlement(entitlement),
+    });
+    return persistence
+      .updateData(getChanges)
+      .catch(() => store.setState(getChanges));
+  }
+
   function saveEntitlement(storeEntitlement: StoreEntitlement): Promise<void> {
     entitlementRevision += 1;
     const verifiedAt = clock.getCurrentTime().toISOString();
-    const entitlement = { ...storeEntitlement, verifiedAt };
-    return persistence
-      .updateData(() => ({ entitlement }))
-      .catch(() => store.setState({ entitlement }));
+    return updateEntitlement(({ pendingPurchase }) => ({
+      ...storeEntitlement,
+      verifiedAt,
+      pendingPurchase: storeEntitlement.premium ? undefined : pendingPurchase,
+    }));
+  }
+
+  function savePendingPurchase(productId: string): Promise<void> {
+    const requestedAt = clock.getCurrentTime().toISOString();
+    return updateEntitlement(entitlement => ({
+      ...entitlement,
+      pendingPurchase: { productId, requestedAt },
+    }));
   }
 
   async function applyOutcome<Outcome extends RestoreOutcome>(
@@ -37,8 +60,23 @@ export function createPremiumSlice({
   return {
     saveEntitlement,
 
+    /**
+     * While one product is pending, another would charge twice, so it is not requested. The same
+     * product is, because its request may have been declined and a store sells it only once.
+     */
     async buyPremium(productId: string): Promise<PurchaseOutcome> {
-      return applyOutcome(await billing.buy(productId));
+      const pendingProductId = getPendingProductId(
+        store.getState().entitlement.pendingPurchase,
+        clock.getCurrentTime(),
+      );
+      if (pendingProductId && pendingProductId !== productId) {
+        return { type: 'pending' };
+      }
+      const outcome = await billing.buy(productId);
+      if (outcome.type === 'pending') {
+        await savePendingPurchase(productId);
+      }
+      return applyOutcome(outcome);
     },
 
     async restorePurchases(): Promise<RestoreOutcome> {

@@ -1,3 +1,4 @@
+import { clickButton } from '../support/clickButton';
 import { openSettingsRow } from '../support/openSettings';
 import type { ScreenState, StepContext } from '../support/ScreenState';
 
@@ -79,6 +80,19 @@ export const STATES: ScreenState[] = [
     },
   },
   createPurchaseState('pending'),
+  {
+    name: 'pending-reopened',
+    parameters: { purchase: 'pending' },
+    async runSteps(context) {
+      const { page, t } = context;
+      await openPaywall(context);
+      await getBuyButton(context).click();
+      await page.getByText(t('premium.outcomes.pending')).waitFor();
+      await clickButton(page, t('common.close'));
+      await clickButton(page, t('premium.status.upgrade'));
+      await getBuyButton(context).waitFor();
+    },
+  },
   createPurchaseState('cancelled'),
   createPurchaseState('error'),
   {
