@@ -33,7 +33,7 @@ export function WorkTimePreview({ minutes, recurrence }: WorkTimePreviewProps) {
       <Text variant="bodyStrong" color="heroAccent">
         {formatWorkTime(minutes, profile)}
         {yearlyMinutes !== undefined && yearlyMinutes > minutes && (
-          <Text color="onHeroSecondary">{` · ${t('home.perYear', { workTime: formatWorkTime(yearlyMinutes, profile) })}`}</Text>
+          <Text color="onHeroSecondary">{` · ${t('history.recurring.yearly', { value: formatWorkTime(yearlyMinutes, profile) })}`}</Text>
         )}
       </Text>
     </Row>
