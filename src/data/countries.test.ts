@@ -6,6 +6,7 @@ import {
   findCountry,
   getCountryName,
   getCountrySearchTexts,
+  listCountriesWithCurrency,
 } from './countries';
 import { CURRENCY_CODES } from './currencies';
 
@@ -37,6 +38,17 @@ it.each([
 it.each(['', '419', 'AQ'])('finds no country for "%s"', code => {
   expect(findCountry(code)).toBeUndefined();
 });
+
+it.each([
+  ['JPY', ['JP']],
+  ['CHF', ['CH', 'LI']],
+  ['XXX', []],
+])(
+  'lists the countries with the currency %s as %j',
+  (currency, expectedCodes) => {
+    expect(listCountriesWithCurrency(currency)).toEqual(expectedCodes);
+  },
+);
 
 it('gives every country a listed currency', () => {
   expect(

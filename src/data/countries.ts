@@ -24,14 +24,20 @@ const COUNTRIES = new Map<string, Country>(
   ]),
 );
 
+const COUNTRY_CODES_BY_CURRENCY = new Map<string, string[]>();
+for (const { code, currency } of COUNTRIES.values()) {
+  const codes = COUNTRY_CODES_BY_CURRENCY.get(currency) ?? [];
+  COUNTRY_CODES_BY_CURRENCY.set(currency, [...codes, code]);
+}
+
 export const COUNTRY_CODES = Object.keys(countryTable);
 
 export function findCountry(code: string): Country | undefined {
   return COUNTRIES.get(code);
 }
 
-export function listCountriesWithCurrency(currency: string): string[] {
-  return COUNTRY_CODES.filter(code => findCountry(code)?.currency === currency);
+export function listCountriesWithCurrency(currency: string): readonly string[] {
+  return COUNTRY_CODES_BY_CURRENCY.get(currency) ?? [];
 }
 
 export function getCountryName(code: string, language: Language): string {
