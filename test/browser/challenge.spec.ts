@@ -10,7 +10,7 @@ import { openPreview } from './support/openPreview';
 import { sharedPageTest, test } from './support/test';
 
 /** The distance between two stops on the default phone. */
-const STOP_PIXELS = 12.25;
+const STOP_PIXELS = 29.4;
 
 async function openQuestion(page: Page, language: Language = 'en') {
   const context = { page, t: createI18n(language).t };
@@ -37,10 +37,10 @@ async function dragThumb(thumb: Locator, offsetX: number, offsetY = 0) {
   await mouse.up();
 }
 
-// The slider starts at index 16 of 24.
+// The slider starts at index 4 of 10.
 const DIRECTIONS = [
-  { language: 'en', indexAfterDrag: '12', leftmostIndex: '0' },
-  { language: 'ar', indexAfterDrag: '20', leftmostIndex: '24' },
+  { language: 'en', indexAfterDrag: '1', leftmostIndex: '0' },
+  { language: 'ar', indexAfterDrag: '7', leftmostIndex: '10' },
 ] as const;
 
 for (const { language, indexAfterDrag, leftmostIndex } of DIRECTIONS) {
@@ -50,12 +50,12 @@ for (const { language, indexAfterDrag, leftmostIndex } of DIRECTIONS) {
       const { slider, thumb } = await openQuestion(page, language);
       const start = await getCenter(thumb);
 
-      await dragThumb(thumb, -4.3 * STOP_PIXELS);
+      await dragThumb(thumb, -3.3 * STOP_PIXELS);
 
       await expect(slider).toHaveAttribute('aria-valuenow', indexAfterDrag);
       await expect
         .poll(async () => (await getCenter(thumb)).x)
-        .toBeCloseTo(start.x - 4 * STOP_PIXELS, 0);
+        .toBeCloseTo(start.x - 3 * STOP_PIXELS, 0);
     },
   );
 
@@ -90,9 +90,9 @@ sharedPageTest(
   async ({ page }) => {
     const { slider, thumb } = await openQuestion(page);
 
-    await dragThumb(thumb, 2 * STOP_PIXELS, -180);
+    await dragThumb(thumb, STOP_PIXELS, -180);
 
-    await expect(slider).toHaveAttribute('aria-valuenow', '16');
+    await expect(slider).toHaveAttribute('aria-valuenow', '4');
   },
 );
 
@@ -110,10 +110,10 @@ sharedPageTest(
       return texts;
     });
 
-    await answerChallenge(context, 'less');
+    await answerChallenge(context, 'more');
 
     const renderedText = (await addedTexts.jsonValue()).join();
-    expect(renderedText).toContain("Right, it's less!");
+    expect(renderedText).toContain("Right, it's more!");
     expect(renderedText).not.toContain('Next challenge in');
   },
 );
@@ -124,7 +124,7 @@ test('challenge: the delayed badge card appears when motion is not reduced', asy
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   const { context } = await openQuestion(page);
 
-  await answerChallenge(context, 'less');
+  await answerChallenge(context, 'more');
 
   const badgeTitle = page.getByText('First step');
   await expect

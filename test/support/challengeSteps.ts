@@ -5,9 +5,9 @@ import { unlockRewards } from '../../src/domain/rewards/unlockRewards';
 import { playChallenges } from './playChallenges';
 import { openTab, pressButton } from './userActions';
 
-// On the default date the slider starts at 80 workdays, and the true time is 5.8.
-export const CORRECT_ANSWER = 'Less';
-export const INCORRECT_ANSWER = 'More';
+// On the default date the slider starts at 4 workdays, and the true time is 5.8.
+export const CORRECT_ANSWER = 'More';
+export const INCORRECT_ANSWER = 'Less';
 
 /** Returns the stored data after a correct answer on each of `dates`. */
 export function createPlayedData(dates: LocalDate[]) {

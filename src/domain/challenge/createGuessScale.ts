@@ -5,10 +5,13 @@ import { hasSameDisplay } from './hasSameDisplay';
 import { listReadableMinutes } from './listReadableMinutes';
 import { toEpochDay } from './toEpochDay';
 
-const STOP_COUNT = 25;
+const STOP_COUNT = 11;
 
-/** Exceeds the ratio of about 250 that `STOP_COUNT` stops span. */
-const CANDIDATE_RANGE_FACTOR = 1000;
+/** The answer is at most this many intervals from the start, and the start at least as far from each end. */
+const MAX_ANSWER_DISTANCE = 3;
+
+/** Exceeds the ratio of about 10 that `STOP_COUNT` stops span. */
+const CANDIDATE_RANGE_FACTOR = 100;
 
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
@@ -47,9 +50,12 @@ function listCandidateStops(
   return readableMinutes.filter((_, index) => index % 2 === closestIndex % 2);
 }
 
-/** Returns a value in [0, 1). An irrational `step` spreads the values of successive dates evenly. */
-function getDailyFraction(date: LocalDate, step: number): number {
-  return Math.abs(toEpochDay(date) * step) % 1;
+/**
+ * Returns an integer in [0, `count`), uniformly over dates. Each irrational `seed` gives its own
+ * sequence. Squaring the day keeps one date's value from predicting the next.
+ */
+function getDailyInteger(date: LocalDate, seed: number, count: number): number {
+  return Math.floor(((toEpochDay(date) ** 2 * seed) % 1) * count);
 }
 
 /** Returns the slider's stops and start. The same options always give the same scale. */
@@ -63,17 +69,19 @@ export function createGuessScale({
     minutes => minutes > actualMinutes,
   );
 
-  const maxLowerStopCount = Math.min(firstHigherIndex, STOP_COUNT - 1);
-  const lowerStopCount = Math.ceil(
-    maxLowerStopCount * (1 - getDailyFraction(date, GOLDEN_RATIO)),
-  );
-  const firstStopIndex = firstHigherIndex - lowerStopCount;
-
-  // The start is in the central half of the positions that the answer can have.
-  const startFraction = 0.25 + 0.5 * getDailyFraction(date, Math.SQRT2);
+  // The start is as often above the answer as below it. The range is then chosen around the
+  // start, so neither the bounds nor the thumb's position tells on which side the answer lies.
+  const startOffset =
+    getDailyInteger(date, GOLDEN_RATIO, 2 * MAX_ANSWER_DISTANCE) -
+    MAX_ANSWER_DISTANCE;
+  const startIndex = Math.max(0, firstHigherIndex + startOffset);
+  const lowerStopCount =
+    MAX_ANSWER_DISTANCE +
+    getDailyInteger(date, Math.SQRT2, STOP_COUNT - 2 * MAX_ANSWER_DISTANCE);
+  const firstStopIndex = Math.max(0, startIndex - lowerStopCount);
 
   return {
     stopMinutes: candidates.slice(firstStopIndex, firstStopIndex + STOP_COUNT),
-    initialIndex: Math.round(maxLowerStopCount * startFraction),
+    initialIndex: startIndex - firstStopIndex,
   };
 }

@@ -81,7 +81,7 @@ describe('at midnight', () => {
 
     await advanceClock(app, AFTER_MIDNIGHT);
 
-    expect(screen.getByText("Right, it's less!")).toBeOnTheScreen();
+    expect(screen.getByText("Right, it's more!")).toBeOnTheScreen();
   });
 
   it('leads from that reveal to the new challenge', async () => {
@@ -122,7 +122,7 @@ describe('on return to the foreground', () => {
     await app.returnToForeground('2027-01-09T22:00');
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-      text: '100 workdays',
+      text: '5 workdays',
     });
   });
 

@@ -51,9 +51,9 @@ describe('question', () => {
   });
 
   it.each([
-    ['increment', 1, '100 workdays'],
-    ['decrement', 1, '60 workdays'],
-    ['increment', 10, '≈ 1.8 years'],
+    ['increment', 1, '5 workdays'],
+    ['decrement', 1, '3 workdays'],
+    ['increment', 10, '15 workdays'],
   ])(
     'handles the screen reader action %s × %i: %s',
     async (actionName, stepCount, expectedText) => {
@@ -108,7 +108,7 @@ describe('saving', () => {
     app.storage.outcome = 'success';
     await pressButton(CORRECT_ANSWER);
 
-    expect(screen.getByText('Your guess: 100 workdays')).toBeOnTheScreen();
+    expect(screen.getByText(/^Your guess: 5 workdays/)).toBeOnTheScreen();
   });
 
   it('keeps the points after a restart during the reveal', async () => {
@@ -127,7 +127,7 @@ describe('reveal', () => {
   it('shows the true time, the closeness and a phrase', async () => {
     await renderApp();
     await openTab('Challenge');
-    await adjustSlider('decrement', 12);
+    await adjustSlider('increment');
 
     await pressButton('More');
 
@@ -145,7 +145,7 @@ describe('reveal', () => {
 
     await answerChallenge(INCORRECT_ANSWER);
 
-    expect(screen.getByText("Not this time. It's less!")).toBeOnTheScreen();
+    expect(screen.getByText("Not this time. It's more!")).toBeOnTheScreen();
     expect(screen.getByText('0')).toBeOnTheScreen();
     expect(screen.getByText('2 days')).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('reveal', () => {
     await pressButton('Rewards');
     await pressButton('Back');
 
-    expect(screen.getByText("Right, it's less!")).toBeOnTheScreen();
+    expect(screen.getByText("Right, it's more!")).toBeOnTheScreen();
   });
 });
 
@@ -193,11 +193,24 @@ describe('done view', () => {
     expect(screen.getAllByLabelText(/: not played$/)).toHaveLength(5);
   });
 
+  it('shows a stored attempt whose guess is outside the scale', async () => {
+    const data = createPlayedData(['2027-01-09']);
+    Object.assign(data.challengeAttempts[0], {
+      guessMinutes: 38_400,
+      actualMinutes: 2773,
+      answer: 'less',
+    });
+    await renderApp({ data });
+
+    await openTab('Challenge');
+
+    expect(screen.getByText('5.8 workdays')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Closeness: 0 of 3 stars')).toBeOnTheScreen();
+  });
+
   it('shares only the outcome, the stars and the streak', async () => {
     const app = await renderApp();
-    await openTab('Challenge');
-    await adjustSlider('decrement', 13);
-    await completeChallenge('More');
+    await completeChallenge();
 
     await pressButton('Share');
     await pressButton('Share this text');

@@ -1,5 +1,4 @@
 import type { ChallengeAnswer } from '../../../src/domain/challenge/ChallengeAttempt';
-import { getDirection } from '../../../src/i18n/languages';
 import {
   answerChallenge,
   closeReveal,
@@ -14,16 +13,15 @@ const HIGHEST_PRICE = { fixture: 'extreme', time: '2027-03-11T09:41' } as const;
 const LOWEST_PRICE = { time: '2027-01-12T09:41' };
 const LONGEST_NAME = { fixture: 'cairo', time: '2027-05-26T09:41' } as const;
 
-// On the default date this stop is 5 workdays, and the true time is 5.8.
-const GUESS_FRACTION = 0.195;
+// On the default date the middle stop is 5 workdays, and the true time is 5.8.
+const GUESS_FRACTION = 0.5;
 const CORRECT_ANSWER = 'more';
 const INCORRECT_ANSWER = 'less';
 
 function createRevealSteps(answer: ChallengeAnswer) {
   return async (context: StepContext) => {
     await openChallenge(context);
-    const isRtl = getDirection(context.language) === 'rtl';
-    await tapSlider(context.page, isRtl ? 1 - GUESS_FRACTION : GUESS_FRACTION);
+    await tapSlider(context.page, GUESS_FRACTION);
     await answerChallenge(context, answer);
   };
 }
