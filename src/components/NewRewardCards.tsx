@@ -1,4 +1,4 @@
-import { findReward } from '../data/findReward';
+import { findReward } from '../data/rewardItems';
 import { useFormatter } from '../i18n/useFormatter';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';

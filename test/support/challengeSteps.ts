@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { REWARDS } from '../../src/data/findReward';
+import { REWARDS } from '../../src/data/rewardItems';
 import type { LocalDate } from '../../src/domain/dates/LocalDate';
 import { unlockRewards } from '../../src/domain/rewards/unlockRewards';
 import { playChallenges } from './playChallenges';

@@ -1,4 +1,4 @@
-import { REWARDS, type Reward } from '../../data/findReward';
+import { REWARDS, type Reward } from '../../data/rewardItems';
 import type { RewardProgress } from '../../domain/rewards/getRewardProgress';
 import { listRewardStatuses } from '../../domain/rewards/listRewardStatuses';
 import { useAppStore } from '../../hooks/useAppStore';

@@ -1,5 +1,5 @@
 import type { ChallengeItem } from '../../data/challengeItems';
-import { REWARDS } from '../../data/findReward';
+import { REWARDS } from '../../data/rewardItems';
 import type { Calculation } from '../../domain/calculation/Calculation';
 import type { ChallengeAttempt } from '../../domain/challenge/ChallengeAttempt';
 import { scoreChallenge } from '../../domain/challenge/scoreChallenge';

@@ -1,4 +1,4 @@
-import { REWARDS } from '../../data/findReward';
+import { REWARDS } from '../../data/rewardItems';
 import { toLocalDate } from '../../domain/dates/LocalDate';
 import { getScanCount } from '../../domain/premium/ScanCounter';
 import { unlockRewards } from '../../domain/rewards/unlockRewards';

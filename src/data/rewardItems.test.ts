@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../domain/Language';
 import { ILLUSTRATIONS } from '../ui/illustrations';
-import { findReward, REWARDS } from './findReward';
+import { findReward, REWARDS } from './rewardItems';
 
 /** Two lines in a third of a 320-point screen. */
 const MAX_TITLE_LENGTH = 20;
