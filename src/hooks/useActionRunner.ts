@@ -1,16 +1,18 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDoubleTapGuard } from '../ui/useDoubleTapGuard';
 import { useToast } from '../ui/useToast';
 
 /**
  * Returns a function that runs a store action together with whatever must follow its success.
- * A rejection shows a toast. A call made while another is pending, such as a double tap, is ignored.
+ * A rejection shows a toast. A call made while another is pending is ignored, as is a double tap.
  */
 export function useActionRunner(): (
   action: () => Promise<unknown>,
 ) => Promise<void> {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const blockSecondTap = useDoubleTapGuard();
   const isPending = useRef(false);
 
   return useCallback(
@@ -19,6 +21,7 @@ export function useActionRunner(): (
         return;
       }
       isPending.current = true;
+      blockSecondTap();
       try {
         await action();
       } catch {
@@ -27,6 +30,6 @@ export function useActionRunner(): (
         isPending.current = false;
       }
     },
-    [showToast, t],
+    [blockSecondTap, showToast, t],
   );
 }

@@ -4,10 +4,12 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useDoubleTapGuard } from '../ui/useDoubleTapGuard';
 import { useTheme } from '../ui/useTheme';
 
 export function NavigationProvider({ children }: { children: ReactNode }) {
   const { colors, colorScheme, direction } = useTheme();
+  const blockSecondTap = useDoubleTapGuard();
   const theme: Theme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
@@ -18,7 +20,11 @@ export function NavigationProvider({ children }: { children: ReactNode }) {
     },
   };
   return (
-    <NavigationContainer theme={theme} direction={direction}>
+    <NavigationContainer
+      theme={theme}
+      direction={direction}
+      onStateChange={blockSecondTap}
+    >
       {children}
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { Keyboard, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
@@ -6,8 +7,10 @@ import { Card } from './Card';
 import { createThemedStyles } from './createThemedStyles';
 import { DirectionView } from './DirectionView';
 import { Stack } from './Stack';
+import { TapBlocker } from './TapBlocker';
 import { Text } from './Text';
 import { RADII, SPACING } from './tokens';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useTheme } from './useTheme';
 
 interface ConfirmDialogProps {
@@ -35,6 +38,16 @@ export function ConfirmDialog({
   const { direction } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const blockSecondTap = useDoubleTapGuard();
+
+  // Both opening and closing put another control under the finger.
+  useLayoutEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    blockSecondTap();
+    return blockSecondTap;
+  }, [isOpen, blockSecondTap]);
 
   return (
     <Modal
@@ -83,6 +96,7 @@ export function ConfirmDialog({
           </Card>
         </ScrollView>
       </DirectionView>
+      <TapBlocker />
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { COLORS } from './colors';
 import { DirectionView } from './DirectionView';
+import { DoubleTapGuardProvider } from './DoubleTapGuardProvider';
 import { HapticsContext, type HapticEffect } from './useHaptics';
 import { ThemeContext, type Theme } from './useTheme';
 
@@ -31,12 +32,14 @@ export function UiProvider({
         <StatusBar
           barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
         />
-        <DirectionView
-          direction={direction}
-          style={[styles.root, { backgroundColor: colors.background }]}
-        >
-          {children}
-        </DirectionView>
+        <DoubleTapGuardProvider>
+          <DirectionView
+            direction={direction}
+            style={[styles.root, { backgroundColor: colors.background }]}
+          >
+            {children}
+          </DirectionView>
+        </DoubleTapGuardProvider>
       </HapticsContext>
     </ThemeContext>
   );

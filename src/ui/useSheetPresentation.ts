@@ -2,9 +2,11 @@ import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { interceptBackButton } from './interceptBackButton';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Presents the modal that receives `modalRef` on mount, and dismisses it on unmount. */
 export function useSheetPresentation(onClose: () => void) {
+  const blockSecondTap = useDoubleTapGuard();
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
 
@@ -23,12 +25,14 @@ export function useSheetPresentation(onClose: () => void) {
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    blockSecondTap();
     modal?.present();
     return () => {
       Keyboard.dismiss();
+      blockSecondTap();
       modal?.dismiss();
     };
-  }, []);
+  }, [blockSecondTap]);
 
   useEffect(() => interceptBackButton(requestClose), [requestClose]);
 

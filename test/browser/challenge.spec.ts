@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Language } from '../../src/domain/Language';
 import { createI18n } from '../../src/i18n/createI18n';
 import {
@@ -6,6 +6,7 @@ import {
   openChallenge,
   tapSlider,
 } from './support/challengeSteps';
+import { dragElement, getCenter } from './support/dragElement';
 import { openPreview } from './support/openPreview';
 import { sharedPageTest, test } from './support/test';
 
@@ -23,20 +24,6 @@ async function openQuestion(page: Page, language: Language = 'en') {
   };
 }
 
-async function getCenter(element: Locator) {
-  const { x, y, width, height } = (await element.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-async function dragThumb(thumb: Locator, offsetX: number, offsetY = 0) {
-  const { mouse } = thumb.page();
-  const { x, y } = await getCenter(thumb);
-  await mouse.move(x, y);
-  await mouse.down();
-  await mouse.move(x + offsetX, y + offsetY, { steps: 12 });
-  await mouse.up();
-}
-
 // The slider starts at index 4 of 10.
 const DIRECTIONS = [
   { language: 'en', indexAfterDrag: '1', leftmostIndex: '0' },
@@ -50,7 +37,7 @@ for (const { language, indexAfterDrag, leftmostIndex } of DIRECTIONS) {
       const { slider, thumb } = await openQuestion(page, language);
       const start = await getCenter(thumb);
 
-      await dragThumb(thumb, -3.3 * STOP_PIXELS);
+      await dragElement(thumb, -3.3 * STOP_PIXELS);
 
       await expect(slider).toHaveAttribute('aria-valuenow', indexAfterDrag);
       await expect
@@ -77,7 +64,7 @@ sharedPageTest(
     const { thumb } = await openQuestion(page);
     await page.evaluate(() => window.fakes.haptics.playedEffects.splice(0));
 
-    await dragThumb(thumb, 3 * STOP_PIXELS);
+    await dragElement(thumb, 3 * STOP_PIXELS);
 
     await expect
       .poll(() => page.evaluate(() => window.fakes.haptics.playedEffects))
@@ -90,7 +77,7 @@ sharedPageTest(
   async ({ page }) => {
     const { slider, thumb } = await openQuestion(page);
 
-    await dragThumb(thumb, STOP_PIXELS, -180);
+    await dragElement(thumb, STOP_PIXELS, -180);
 
     await expect(slider).toHaveAttribute('aria-valuenow', '4');
   },

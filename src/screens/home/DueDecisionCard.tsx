@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { PurchasedOutcome } from '../../components/decision/PurchasedOutcome';
 import { RetainedContributionCard } from '../../components/decision/RetainedContributionCard';
 import { SkippedOutcome } from '../../components/decision/SkippedOutcome';
@@ -11,21 +11,16 @@ import {
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppActions } from '../../hooks/useAppStore';
 import { useFocusedCalculations } from '../../hooks/useFocusedCalculations';
-import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { DueDecisionQuestion } from './DueDecisionQuestion';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 /** Asks about one ended wait at a time. The outcome of the last answer stays until the user leaves Home. */
 export function DueDecisionCard() {
-  const { clock } = useServices();
   const today = useToday();
   const calculations = useFocusedCalculations();
   const { decideCalculation, restoreDecision } = useAppActions();
   const runAction = useActionRunner();
   const [entryBeforeAnswer, setEntryBeforeAnswer] = useState<Calculation>();
-  const lastAnswerTime = useRef(0);
   useFocusEffect(useCallback(() => () => setEntryBeforeAnswer(undefined), []));
 
   const [dueEntry, ...otherDueEntries] = useMemo(
@@ -40,12 +35,6 @@ export function DueDecisionCard() {
     calculations.find(({ id }) => id === entryBeforeAnswer.id);
 
   function saveAnswer(entry: Calculation, decision: 'skipped' | 'purchased') {
-    const time = clock.getCurrentTime().getTime();
-    // The next question replaces the answered one, so a double tap would answer both.
-    if (Math.abs(time - lastAnswerTime.current) < DOUBLE_TAP_INTERVAL_MS) {
-      return;
-    }
-    lastAnswerTime.current = time;
     setEntryBeforeAnswer(entry);
     runAction(() => decideCalculation(entry.id, { decision }));
   }

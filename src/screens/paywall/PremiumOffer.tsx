@@ -14,6 +14,7 @@ import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/tokens';
+import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard';
 import { BenefitList } from './BenefitList';
 import { BuyButton } from './BuyButton';
 import { LegalLinks } from './LegalLinks';
@@ -28,6 +29,7 @@ import { useStoreProducts, type Plan } from './useStoreProducts';
 export function PremiumOffer({ reason }: { reason: PaywallReason }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const blockSecondTap = useDoubleTapGuard();
   const isTallWindow = useIsTallWindow();
   const { productsState, loadProducts } = useStoreProducts();
   const pendingPlan = usePendingPlan();
@@ -41,6 +43,11 @@ export function PremiumOffer({ reason }: { reason: PaywallReason }) {
 
   const isPaymentPending = outcomeType === 'pending';
   const isPurchaseBlocked = activeRequest !== undefined || isPaymentPending;
+
+  function retryLoad() {
+    blockSecondTap();
+    loadProducts();
+  }
 
   const footer = (
     <>
@@ -57,7 +64,7 @@ export function PremiumOffer({ reason }: { reason: PaywallReason }) {
         />
       )}
       {productsState.status === 'failed' ? (
-        <Button label={t('common.retry')} onPress={loadProducts} />
+        <Button label={t('common.retry')} onPress={retryLoad} />
       ) : (
         <BuyButton
           productsState={productsState}

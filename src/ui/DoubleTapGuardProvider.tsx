@@ -1,0 +1,60 @@
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { TapBlocker } from './TapBlocker';
+import {
+  BlockedPositionContext,
+  DoubleTapGuardContext,
+  type TapPosition,
+} from './useDoubleTapGuard';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** Keeps the second tap of a double tap from pressing a control that the first one revealed. */
+export function DoubleTapGuardProvider({ children }: { children: ReactNode }) {
+  const lastTapPosition = useRef<TapPosition>(null);
+  const [blockedPosition, setBlockedPosition] = useState<TapPosition | null>(
+    null,
+  );
+  const blockSecondTap = useCallback(
+    () => setBlockedPosition(lastTapPosition.current),
+    [],
+  );
+
+  useEffect(() => {
+    if (!blockedPosition) {
+      return;
+    }
+    const timeoutId = setTimeout(
+      () => setBlockedPosition(null),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [blockedPosition]);
+
+  /** Returns false, which leaves the touch to the control under it. */
+  function recordTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    lastTapPosition.current = { pageX, pageY };
+    return false;
+  }
+
+  return (
+    <DoubleTapGuardContext value={blockSecondTap}>
+      <BlockedPositionContext value={blockedPosition}>
+        <View onStartShouldSetResponderCapture={recordTap} style={styles.root}>
+          {children}
+          <TapBlocker />
+        </View>
+      </BlockedPositionContext>
+    </DoubleTapGuardContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DirectionView } from './DirectionView';
+import { BlockedPositionContext } from './useDoubleTapGuard';
+
+/** How far the second tap of a double tap may land from the first. */
+const MAX_TAP_DISTANCE = 32;
+
+/** Takes the touches at the blocked position. Its parent must fill the window. */
+export function TapBlocker() {
+  const position = useContext(BlockedPositionContext);
+  if (!position) {
+    return null;
+  }
+  return (
+    // `pageX` is measured from the left edge in both layout directions.
+    <DirectionView direction="ltr" style={styles.overlay}>
+      <View
+        // A view that draws nothing is otherwise left out of the native hierarchy.
+        collapsable={false}
+        style={[
+          styles.blocker,
+          {
+            left: position.pageX - MAX_TAP_DISTANCE,
+            top: position.pageY - MAX_TAP_DISTANCE,
+          },
+        ]}
+      />
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  blocker: {
+    position: 'absolute',
+    width: 2 * MAX_TAP_DISTANCE,
+    height: 2 * MAX_TAP_DISTANCE,
+  },
+});

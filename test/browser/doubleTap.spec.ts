@@ -1,0 +1,97 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { clickButton } from './support/clickButton';
+import { getCenter } from './support/dragElement';
+import { openPreview } from './support/openPreview';
+import { test } from './support/test';
+import { waitUntilStable } from './support/waitUntilStable';
+
+const TAP_INTERVAL_MILLISECONDS = 300;
+
+function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name });
+}
+
+/** The page's clock is paused, so that the interval between the taps is the same on any machine. */
+async function doubleTap(control: Locator): Promise<void> {
+  const page = control.page();
+  await control.hover();
+  const { x, y } = await getCenter(control);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+  await page.mouse.click(x, y);
+  await page.clock.runFor(TAP_INTERVAL_MILLISECONDS);
+  await page.mouse.click(x + 8, y + 4);
+  await page.clock.resume();
+  await waitUntilStable(page);
+}
+
+test.beforeEach(({ page }) => page.clock.install());
+
+test('double tap: Continue advances onboarding by one step', async ({
+  page,
+}) => {
+  await openPreview(page, { fixture: 'fresh' });
+
+  await doubleTap(getButton(page, 'Continue'));
+
+  await expect(page.getByRole('progressbar')).toHaveAccessibleName(
+    'Step 2 of 4',
+  );
+});
+
+test('double tap: Back closes one screen', async ({ page }) => {
+  await openPreview(page);
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Privacy');
+
+  await doubleTap(getButton(page, 'Back'));
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('double tap: a sheet that the first tap opens stays open', async ({
+  page,
+}) => {
+  await openPreview(page);
+  await clickButton(page, 'Settings');
+
+  await doubleTap(getButton(page, 'Net monthly salary'));
+
+  await expect(getButton(page, 'Save')).toBeVisible();
+});
+
+test('double tap: a dialog that the first tap opens is not answered', async ({
+  page,
+}) => {
+  await openPreview(page);
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Privacy');
+  // In a window this short, the dialog's buttons appear over the button that opens it.
+  await page.setViewportSize({ width: 390, height: 325 });
+
+  await doubleTap(getButton(page, 'Delete all data'));
+
+  await expect(page.getByText('Delete all data?')).toBeVisible();
+});
+
+test('double tap: an answer leaves the reveal open', async ({ page }) => {
+  await openPreview(page);
+  await clickButton(page, 'Play');
+
+  await doubleTap(getButton(page, 'More'));
+
+  await expect(getButton(page, 'Done')).toBeVisible();
+});
+
+test('double tap: Try again on the Paywall buys nothing', async ({ page }) => {
+  await openPreview(page, { store: 'unreachable' });
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Get Premium');
+  await getButton(page, 'Try again').waitFor();
+  await page.evaluate(() => {
+    window.fakes.billing.connection = 'online';
+  });
+
+  await doubleTap(getButton(page, 'Try again'));
+
+  await expect(getButton(page, 'Buy for')).toBeEnabled();
+});
