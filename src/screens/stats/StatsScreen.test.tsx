@@ -43,6 +43,16 @@ function getTotalCard(period: 'week' | 'month') {
   return screen.getByTestId(`spending-${period}`);
 }
 
+function getWeeklyPlot() {
+  return screen.getByRole('adjustable', { name: 'Work time by week' });
+}
+
+async function selectPreviousWeek() {
+  await fireEventAsync(getWeeklyPlot(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+}
+
 describe('StatsScreen', () => {
   it('shows the empty state without entries', async () => {
     await renderStats({ data: { calculations: [] } });
@@ -147,8 +157,16 @@ describe('StatsScreen with Premium', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the value of a touched bar', async () => {
-    await pressRadio('28 Dec – 3 Jan: 14 hours');
+  it('gives a screen reader the dates and value of the selected week', async () => {
+    await selectPreviousWeek();
+
+    expect(getWeeklyPlot()).toHaveAccessibilityValue({
+      text: '28 Dec – 3 Jan: 14 hours',
+    });
+  });
+
+  it('shows the value of the selected week', async () => {
+    await selectPreviousWeek();
 
     const [weeklyTooltip] = screen.getAllByTestId('chart-tooltip', {
       includeHiddenElements: true,

@@ -4,7 +4,6 @@ import { Line } from 'react-native-svg';
 import type { WeekTotal } from '../../domain/stats/calculateStats';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Card } from '../../ui/Card';
-import { PressableScale } from '../../ui/PressableScale';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Stack } from '../../ui/Stack';
@@ -13,6 +12,7 @@ import { SPACING } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartTooltip, TOOLTIP_HEIGHT } from './ChartTooltip';
+import { ColumnSelector } from './ColumnSelector';
 import {
   createChartLayout,
   type ChartLayout,
@@ -38,7 +38,7 @@ interface WeekChartProps {
   children?: ReactNode;
 }
 
-/** A card that plots one value a week. A touch on a week's column shows its dates and value. */
+/** A card that plots one value a week. A tap or drag shows the nearest week's dates and value. */
 export function WeekChart({
   title,
   weeks,
@@ -93,25 +93,16 @@ export function WeekChart({
               position={selectedIndex / lastIndex}
             />
           )}
-          <Row
-            role="radiogroup"
-            aria-label={title}
-            gap="none"
-            align="stretch"
-            style={StyleSheet.absoluteFill}
-          >
-            {layout.points.map(({ week, minutes }, index) => (
-              <PressableScale
-                key={week.firstDate}
-                role="radio"
-                aria-checked={index === selectedIndex}
-                aria-label={`${formatWeekRange(week, formatter)}: ${formatHours(minutes)}`}
-                hapticEffect="selection"
-                onPress={() => setSelectedIndex(index)}
-                style={styles.column}
-              />
-            ))}
-          </Row>
+          <ColumnSelector
+            label={title}
+            valueText={
+              selectedPoint &&
+              `${formatWeekRange(selectedPoint.week, formatter)}: ${formatHours(selectedPoint.minutes)}`
+            }
+            index={selectedIndex}
+            maxIndex={lastIndex}
+            onIndexChange={setSelectedIndex}
+          />
         </Stack>
       </Row>
       {children}

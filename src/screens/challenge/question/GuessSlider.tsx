@@ -1,4 +1,4 @@
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -7,35 +7,20 @@ import Animated, {
 } from 'react-native-reanimated';
 import { createThemedStyles } from '../../../ui/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SHADOWS } from '../../../ui/tokens';
-import { THUMB_SIZE, useSliderGesture } from './useSliderGesture';
+import { useSlider, type SliderProps } from '../../../ui/useSlider';
 
+/** The first and last stops are inset by half of this, so that the thumb stays on the track. */
+const THUMB_SIZE = 30;
 const TRACK_HEIGHT = 8;
 const SPRING_CONFIG = { duration: 120, dampingRatio: 1 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface GuessSliderProps {
-  label: string;
-  valueText?: string;
-  /** The initial stop, and after that the last value passed to `onIndexChange`. */
-  index: number;
-  maxIndex: number;
-  /** Must be memoised, or the gesture is rebuilt during a drag. */
-  onIndexChange: (index: number) => void;
-}
-
-export function GuessSlider({
-  label,
-  valueText,
-  index,
-  maxIndex,
-  onIndexChange,
-}: GuessSliderProps) {
+export function GuessSlider(props: SliderProps) {
+  const { maxIndex } = props;
   const styles = useStyles();
-  const { gesture, selectedIndex, selectIndex, onLayout } = useSliderGesture({
-    initialIndex: index,
-    maxIndex,
-    onIndexChange,
-  });
+  const { gesture, selectedIndex, viewProps } = useSlider(
+    props,
+    () => THUMB_SIZE / 2,
+  );
   const fillPercent = useDerivedValue(() =>
     withSpring((100 * selectedIndex.get()) / maxIndex, SPRING_CONFIG),
   );
@@ -43,28 +28,9 @@ export function GuessSlider({
     width: `${fillPercent.get()}%`,
   }));
 
-  function handleAccessibilityAction({
-    nativeEvent,
-  }: AccessibilityActionEvent) {
-    selectIndex(nativeEvent.actionName === 'increment' ? index + 1 : index - 1);
-  }
-
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        // On iOS, role="slider" does not set the trait that enables VoiceOver's adjust gestures.
-        accessibilityRole="adjustable"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={maxIndex}
-        aria-valuenow={index}
-        aria-valuetext={valueText}
-        onLayout={onLayout}
-        style={styles.slider}
-      >
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View {...viewProps} style={styles.slider}>
         <View style={styles.track}>
           <Animated.View style={[styles.fill, fillStyle]}>
             <View testID="slider-thumb" style={styles.thumb} />
