@@ -5,6 +5,7 @@ import { useActionRunner } from '../hooks/useActionRunner';
 import { useServices } from '../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { SheetFooter } from '../ui/SheetFooter';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/useToast';
@@ -37,11 +38,13 @@ export function SharePreview({ text, onShared, children }: SharePreviewProps) {
         <Text selectable>{text}</Text>
       </Card>
       {children}
-      <Button
-        icon={Share}
-        label={t('app.shareText')}
-        onPress={() => runAction(shareText)}
-      />
+      <SheetFooter>
+        <Button
+          icon={Share}
+          label={t('app.shareText')}
+          onPress={() => runAction(shareText)}
+        />
+      </SheetFooter>
     </Stack>
   );
 }

@@ -5,6 +5,7 @@ import { renderUi } from '../../test/support/renderUi';
 import { pressButton } from '../../test/support/userActions';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { SheetFooter } from './SheetFooter';
 import { TextField } from './TextField';
 
 function NameForm() {
@@ -14,6 +15,9 @@ function NameForm() {
     <>
       <TextField label="Name" value={name} onChangeText={setName} />
       <Button label="Show help" onPress={() => setIsHelpOpen(true)} />
+      <SheetFooter>
+        <Button label={`Save ${name}`} onPress={() => {}} />
+      </SheetFooter>
       <Sheet
         title="Help"
         isOpen={isHelpOpen}
@@ -80,6 +84,12 @@ it('resets a form when it reopens', async () => {
   await pressButton('Close');
   await pressButton('Open');
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+});
+
+it('gives the footer the current state of its form', async () => {
+  await renderOpenSheet();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Shoes');
+  expect(screen.getByRole('button', { name: 'Save Shoes' })).toBeOnTheScreen();
 });
 
 it('closes while another sheet opens', async () => {

@@ -1,10 +1,7 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
+import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
 import { SheetModal } from './SheetModal';
-import { Stack } from './Stack';
-import { SCREEN_GUTTER, SPACING } from './tokens';
-import { useBottomInset } from './useBottomInset';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -27,7 +24,6 @@ export function Sheet({
   canSwipeToClose,
   children,
 }: SheetProps) {
-  const bottomInset = useBottomInset();
   if (!isOpen) {
     return null;
   }
@@ -37,17 +33,10 @@ export function Sheet({
       onClose={onClose}
       canSwipeToClose={canSwipeToClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack
-          style={{
-            paddingHorizontal: SCREEN_GUTTER,
-            paddingBottom: bottomInset + SPACING.xs,
-          }}
-        >
-          <SheetHeader title={title} onClose={onClose} />
-          {children}
-        </Stack>
-      </BottomSheetScrollView>
+      <SheetBody>
+        <SheetHeader title={title} onClose={onClose} />
+        {children}
+      </SheetBody>
     </SheetModal>
   );
 }

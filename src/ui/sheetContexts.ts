@@ -1,4 +1,9 @@
-import { createContext, type Dispatch, type SetStateAction } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { createNamedContext } from './useRequiredContext';
 
 interface SheetStack {
@@ -11,3 +16,7 @@ export const SheetStackContext =
   createNamedContext<SheetStack>('SheetStackContext');
 
 export const IsInsideSheetContext = createContext(false);
+
+export const SetSheetFooterContext = createNamedContext<
+  (footer: ReactNode) => void
+>('SetSheetFooterContext');

@@ -9,6 +9,7 @@ import { createAmountSchema } from '../../i18n/fieldSchemas';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { useHaptics } from '../../ui/useHaptics';
 import { AmountField } from '../AmountField';
 import { useUnsavedChanges } from '../FormSheet';
@@ -75,7 +76,9 @@ export function ContributionForm({
         selectTextOnFocus
         onSubmitEditing={saveContribution}
       />
-      <Button label={submitLabel} onPress={saveContribution} />
+      <SheetFooter>
+        <Button label={submitLabel} onPress={saveContribution} />
+      </SheetFooter>
     </>
   );
 }

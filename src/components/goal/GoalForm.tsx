@@ -8,6 +8,7 @@ import { createAmountSchema, createNameSchema } from '../../i18n/fieldSchemas';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { AmountField } from '../AmountField';
 import { useUnsavedChanges } from '../FormSheet';
 import { FormTextField } from '../FormTextField';
@@ -94,7 +95,9 @@ export function GoalForm({ goal, onSaved }: GoalFormProps) {
         }
         onSubmitEditing={saveGoal}
       />
-      <Button label={t('common.save')} onPress={saveGoal} />
+      <SheetFooter>
+        <Button label={t('common.save')} onPress={saveGoal} />
+      </SheetFooter>
     </>
   );
 }

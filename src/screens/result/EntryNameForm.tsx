@@ -13,6 +13,7 @@ import { createNameSchema } from '../../i18n/fieldSchemas';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
+import { SheetFooter } from '../../ui/SheetFooter';
 
 interface EntryNameFormProps {
   calculation: Calculation;
@@ -72,7 +73,12 @@ export function EntryNameForm({ calculation, onSaved }: EntryNameFormProps) {
           categoryField.onChange(value === categoryField.value ? null : value)
         }
       />
-      <Button label={t('common.save')} onPress={() => runAction(saveDetails)} />
+      <SheetFooter>
+        <Button
+          label={t('common.save')}
+          onPress={() => runAction(saveDetails)}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useProfile } from '../../hooks/useAppStore';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Button } from '../../ui/Button';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { Text } from '../../ui/Text';
 import { useCurrencyAmountsForm } from './useCurrencyAmountsForm';
 import type { ProfileChanges } from './useProfileChange';
@@ -82,7 +83,9 @@ export function CurrencyAmountsForm({
           )}
         </>
       )}
-      <Button label={t('common.save')} onPress={submitForm} />
+      <SheetFooter>
+        <Button label={t('common.save')} onPress={submitForm} />
+      </SheetFooter>
     </>
   );
 }

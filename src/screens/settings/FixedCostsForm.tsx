@@ -3,6 +3,7 @@ import { AmountField } from '../../components/AmountField';
 import { calculateDisposableHourlyRate } from '../../domain/profile/calculateHourlyRate';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { Text } from '../../ui/Text';
 import { HourlyRatePreview } from './HourlyRatePreview';
 import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
@@ -26,16 +27,18 @@ export function FixedCostsForm({ onSaved }: ProfileEditorProps) {
         hourlyRate={preview && calculateDisposableHourlyRate(preview)}
         currency={profile.currency}
       />
-      <ButtonRow>
-        {profile.monthlyFixedCosts !== undefined && (
-          <Button
-            variant="dangerTonal"
-            label={t('common.remove')}
-            onPress={() => saveChanges({ monthlyFixedCosts: undefined })}
-          />
-        )}
-        <Button label={t('common.save')} onPress={submitForm} />
-      </ButtonRow>
+      <SheetFooter>
+        <ButtonRow>
+          {profile.monthlyFixedCosts !== undefined && (
+            <Button
+              variant="dangerTonal"
+              label={t('common.remove')}
+              onPress={() => saveChanges({ monthlyFixedCosts: undefined })}
+            />
+          )}
+          <Button label={t('common.save')} onPress={submitForm} />
+        </ButtonRow>
+      </SheetFooter>
     </>
   );
 }

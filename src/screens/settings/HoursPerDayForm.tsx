@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { HoursField } from '../../components/HoursField';
 import { DEFAULT_HOURS_PER_DAY } from '../../domain/profile/Profile';
 import { Button } from '../../ui/Button';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { Text } from '../../ui/Text';
 import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
 
@@ -16,7 +17,9 @@ export function HoursPerDayForm({ onSaved }: ProfileEditorProps) {
         name="hoursPerDay"
         defaultHours={DEFAULT_HOURS_PER_DAY}
       />
-      <Button label={t('common.save')} onPress={submitForm} />
+      <SheetFooter>
+        <Button label={t('common.save')} onPress={submitForm} />
+      </SheetFooter>
     </>
   );
 }

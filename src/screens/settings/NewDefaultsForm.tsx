@@ -5,6 +5,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { ChangeSummary } from './ChangeSummary';
 import type {
@@ -86,11 +87,13 @@ export function NewDefaultsForm({
           message={`${fixedCostsError} ${t('settings.defaults.fixedCostsAdvice')}`}
         />
       ) : null}
-      <Button
-        label={t(isCurrencyAccepted ? 'common.continue' : 'common.save')}
-        isDisabled={fixedCostsError !== undefined}
-        onPress={() => onSubmit(changes)}
-      />
+      <SheetFooter>
+        <Button
+          label={t(isCurrencyAccepted ? 'common.continue' : 'common.save')}
+          isDisabled={fixedCostsError !== undefined}
+          onPress={() => onSubmit(changes)}
+        />
+      </SheetFooter>
     </>
   );
 }

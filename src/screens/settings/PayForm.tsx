@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PayField } from '../../components/PayField';
 import { calculateHourlyRate } from '../../domain/profile/calculateHourlyRate';
 import { Button } from '../../ui/Button';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { HourlyRatePreview } from './HourlyRatePreview';
 import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
 
@@ -19,7 +20,9 @@ export function PayForm({ onSaved }: ProfileEditorProps) {
         hourlyRate={preview && calculateHourlyRate(preview)}
         currency={profile.currency}
       />
-      <Button label={t('common.save')} onPress={submitForm} />
+      <SheetFooter>
+        <Button label={t('common.save')} onPress={submitForm} />
+      </SheetFooter>
     </>
   );
 }

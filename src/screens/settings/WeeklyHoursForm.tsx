@@ -4,6 +4,7 @@ import { findCountry } from '../../data/countries';
 import { calculateHourlyRate } from '../../domain/profile/calculateHourlyRate';
 import { getDefaultWeeklyHours } from '../../domain/profile/getDefaultWeeklyHours';
 import { Button } from '../../ui/Button';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { HourlyRatePreview } from './HourlyRatePreview';
 import { useProfileEditor, type ProfileEditorProps } from './useProfileEditor';
 
@@ -28,7 +29,9 @@ export function WeeklyHoursForm({ onSaved }: ProfileEditorProps) {
         hourlyRate={preview && calculateHourlyRate(preview)}
         currency={profile.currency}
       />
-      <Button label={t('common.save')} onPress={submitForm} />
+      <SheetFooter>
+        <Button label={t('common.save')} onPress={submitForm} />
+      </SheetFooter>
     </>
   );
 }

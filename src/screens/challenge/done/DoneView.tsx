@@ -3,6 +3,7 @@ import type { ChallengeAttempt } from '../../../domain/challenge/ChallengeAttemp
 import { HeroCard } from '../../../ui/HeroCard';
 import { Illustration } from '../../../ui/Illustration';
 import { Text } from '../../../ui/Text';
+import { ChallengeLayout } from '../ChallengeLayout';
 import { AttemptCard } from './AttemptCard';
 import { Countdown } from './Countdown';
 import { FeaturedRewards } from './FeaturedRewards';
@@ -12,7 +13,7 @@ export function DoneView({ attempt }: { attempt: ChallengeAttempt }) {
   const { t } = useTranslation();
 
   return (
-    <>
+    <ChallengeLayout date={attempt.date}>
       <HeroCard align="center" gap="xs">
         <Illustration name="crescent_moon" size={52} />
         <Text color="onHeroSecondary" align="center">
@@ -23,6 +24,6 @@ export function DoneView({ attempt }: { attempt: ChallengeAttempt }) {
       <RecentDaysCard today={attempt.date} />
       <AttemptCard attempt={attempt} />
       <FeaturedRewards />
-    </>
+    </ChallengeLayout>
   );
 }

@@ -10,10 +10,9 @@ import { Row } from '../../../ui/Row';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useIsHeroCompact } from '../useIsHeroCompact';
 import { ProductPrice } from './ProductPrice';
 
-/** In a shorter window, the tall layout would push Less and More behind the tab bar. */
-const MIN_HEIGHT_FOR_TALL_LAYOUT = 780;
 const ILLUSTRATION_HEIGHT_FRACTIONS = { compact: 0.085, tall: 0.12 };
 
 interface ProductHeroProps {
@@ -23,11 +22,12 @@ interface ProductHeroProps {
 
 export function ProductHero({ item, convertedPrice }: ProductHeroProps) {
   const { t, language } = useFormatter();
-  const { height, fontScale } = useWindowDimensions();
+  const isCompact = useIsHeroCompact();
+  const { height } = useWindowDimensions();
   const name = getChallengeName(item, language);
   const categoryName = t(`categories.${item.category}`);
 
-  if (height / fontScale < MIN_HEIGHT_FOR_TALL_LAYOUT) {
+  if (isCompact) {
     return (
       <HeroCard
         accessible

@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { getDailyChallengeItem } from '../../../data/challengeItems';
 import { convertBundledPrice } from '../../../data/rateSnapshot';
+import type { ChallengeAnswer } from '../../../domain/challenge/ChallengeAttempt';
 import { createGuessScale } from '../../../domain/challenge/createGuessScale';
 import type { LocalDate } from '../../../domain/dates/LocalDate';
 import { calculateHourlyRate } from '../../../domain/profile/calculateHourlyRate';
@@ -12,7 +13,9 @@ import {
   useProfile,
 } from '../../../hooks/useAppStore';
 import type { ChallengeOutcome } from '../../../store/slices/createChallengeSlice';
-import { GuessForm, type Guess } from './GuessForm';
+import { ChallengeLayout } from '../ChallengeLayout';
+import { AnswerButtons } from './AnswerButtons';
+import { GuessCard } from './GuessCard';
 import { ProductHero } from './ProductHero';
 
 interface QuestionViewProps {
@@ -45,32 +48,53 @@ export function QuestionView({
     convertedPrice.amount,
     calculateHourlyRate(profile),
   );
-  const scale = useMemo(
+  const { stopMinutes, initialIndex } = useMemo(
     () => createGuessScale({ actualMinutes, workSchedule: profile, date }),
     [actualMinutes, profile, date],
   );
+  const [stopIndex, setStopIndex] = useState(initialIndex);
+  const changeStopIndex = useCallback(
+    (index: number) => {
+      setStopIndex(index);
+      onInteraction();
+    },
+    [onInteraction],
+  );
 
-  function submitGuess(guess: Guess) {
+  function submitAnswer(answer: ChallengeAnswer) {
+    const guessMinutes = stopMinutes[stopIndex];
+    if (guessMinutes === undefined) {
+      throw new RangeError(
+        `stopIndex must be below ${stopMinutes.length}, got ${stopIndex}`,
+      );
+    }
     if (isAnswered) {
       return;
     }
     onInteraction();
     runAction(() =>
-      answerChallenge({ ...guess, date, item, convertedPrice }).then(
-        onAnswered,
-      ),
+      answerChallenge({
+        guessMinutes,
+        answer,
+        date,
+        item,
+        convertedPrice,
+      }).then(onAnswered),
     );
   }
 
   return (
-    <>
+    <ChallengeLayout
+      date={date}
+      footer={<AnswerButtons onAnswer={submitAnswer} />}
+    >
       <ProductHero item={item} convertedPrice={convertedPrice} />
-      <GuessForm
-        scale={scale}
+      <GuessCard
+        stopMinutes={stopMinutes}
         schedule={profile}
-        onChange={onInteraction}
-        onSubmit={submitGuess}
+        stopIndex={stopIndex}
+        onStopIndexChange={changeStopIndex}
       />
-    </>
+    </ChallengeLayout>
   );
 }

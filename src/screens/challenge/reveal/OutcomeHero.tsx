@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { WorkTimeFigure } from '../../../components/WorkTimeFigure';
 import type { ChallengeAttempt } from '../../../domain/challenge/ChallengeAttempt';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -7,16 +8,18 @@ import { Illustration } from '../../../ui/Illustration';
 import { SpringIn } from '../../../ui/SpringIn';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { REVEAL_DURATION_MS } from '../../../ui/tokens';
+import { REVEAL_DURATION_MS, SPACING } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useHaptics } from '../../../ui/useHaptics';
 import { ClosenessStars } from '../ClosenessStars';
+import { useIsHeroCompact } from '../useIsHeroCompact';
 import { describeGuess } from './describeGuess';
 
 export function OutcomeHero({ attempt }: { attempt: ChallengeAttempt }) {
   const formatter = useFormatter();
   const { t, formatWorkTime } = formatter;
   const { playHapticEffect } = useHaptics();
+  const isCompact = useIsHeroCompact();
   const { correct, actualMinutes, guessMinutes, workSchedule } = attempt;
   const correctAnswer = actualMinutes > guessMinutes ? 'more' : 'less';
   const title = t(
@@ -29,18 +32,18 @@ export function OutcomeHero({ attempt }: { attempt: ChallengeAttempt }) {
   }, [correct, playHapticEffect]);
 
   return (
-    <HeroCard gap="none">
-      <Stack align="center" gap="xs">
+    <HeroCard gap="none" style={isCompact && styles.compactCard}>
+      <Stack align="center" gap="xs" style={isCompact && styles.compactTitle}>
         <SpringIn>
           <Illustration
             name={correct ? 'party_popper' : 'light_bulb'}
-            size={72}
+            size={isCompact ? 36 : 72}
           />
         </SpringIn>
         <Text
           role="heading"
           aria-level={2}
-          variant="subtitle"
+          variant={isCompact ? 'heading' : 'subtitle'}
           color="onHero"
           align="center"
         >
@@ -63,3 +66,12 @@ export function OutcomeHero({ attempt }: { attempt: ChallengeAttempt }) {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  compactCard: { paddingVertical: SPACING.md },
+  compactTitle: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+});

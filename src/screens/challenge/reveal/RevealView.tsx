@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { NewRewardCards } from '../../../components/NewRewardCards';
 import { ShockPhraseCard } from '../../../components/ShockPhraseCard';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -9,6 +8,8 @@ import { SpringIn } from '../../../ui/SpringIn';
 import { Stack } from '../../../ui/Stack';
 import { StatCard } from '../../../ui/StatCard';
 import { REVEAL_DURATION_MS } from '../../../ui/tokens';
+import { useDoubleTapGuard } from '../../../ui/useDoubleTapGuard';
+import { ChallengeLayout } from '../ChallengeLayout';
 import { OutcomeHero } from './OutcomeHero';
 
 interface RevealViewProps {
@@ -21,21 +22,22 @@ export function RevealView({
   onDone,
 }: RevealViewProps) {
   const { t, formatNumber } = useFormatter();
+  const blockSecondTap = useDoubleTapGuard();
   const pointsText = formatNumber(attempt.points);
 
-  // Done appears about where Less and More were, so the second tap of a double tap could press it.
-  const [isDoneVisible, setIsDoneVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDoneVisible(true), REVEAL_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  function closeReveal() {
+    blockSecondTap();
+    onDone();
+  }
 
   return (
-    <>
+    <ChallengeLayout
+      date={attempt.date}
+      footer={<Button label={t('common.done')} onPress={closeReveal} />}
+    >
       <SpringIn initialScale={0.9}>
         <Stack>
           <OutcomeHero attempt={attempt} />
-          <ShockPhraseCard calculation={calculation} />
           <Row align="stretch">
             <StatCard
               label={t('challenge.points')}
@@ -48,14 +50,10 @@ export function RevealView({
               valueColor={attempt.correct ? 'text' : 'success'}
             />
           </Row>
+          <ShockPhraseCard calculation={calculation} />
         </Stack>
       </SpringIn>
       <NewRewardCards rewardIds={newRewardIds} delayMs={REVEAL_DURATION_MS} />
-      {isDoneVisible && (
-        <SpringIn initialScale={0.9}>
-          <Button label={t('common.done')} onPress={onDone} />
-        </SpringIn>
-      )}
-    </>
+    </ChallengeLayout>
   );
 }

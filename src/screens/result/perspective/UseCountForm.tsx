@@ -10,6 +10,7 @@ import { createOptionalCountSchema } from '../../../i18n/fieldSchemas';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { Button } from '../../../ui/Button';
 import { ChipGroup } from '../../../ui/ChipGroup';
+import { SheetFooter } from '../../../ui/SheetFooter';
 import { Text } from '../../../ui/Text';
 import { formatTimePerUse } from './formatTimePerUse';
 
@@ -74,7 +75,9 @@ export function UseCountForm({ calculation, onSaved }: UseCountFormProps) {
         )}
         onSubmitEditing={saveTypedCount}
       />
-      <Button label={t('common.save')} onPress={saveTypedCount} />
+      <SheetFooter>
+        <Button label={t('common.save')} onPress={saveTypedCount} />
+      </SheetFooter>
     </>
   );
 }

@@ -1,0 +1,15 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { SetSheetFooterContext } from './sheetContexts';
+import { useRequiredContext } from './useRequiredContext';
+
+/** Shows the main action of the enclosing `Sheet` at its bottom edge, outside the scrolling content. */
+export function SheetFooter({ children }: { children: ReactNode }) {
+  const setFooter = useRequiredContext(SetSheetFooterContext);
+
+  useLayoutEffect(() => {
+    setFooter(children);
+    return () => setFooter(null);
+  }, [children, setFooter]);
+
+  return null;
+}
