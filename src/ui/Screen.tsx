@@ -73,6 +73,8 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           showsVerticalScrollIndicator={false}
+          // Lets a keyboard scroll content that has no control, such as the challenge reveal.
+          tabIndex={0}
           style={styles.body}
           contentContainerStyle={[
             styles.content,
