@@ -46,6 +46,7 @@ module.exports = {
   ],
   // With a cold cache, the first render also compiles React Native's lazily loaded modules.
   testTimeout: 180_000,
-  // Each screen suite loads the whole app, so a worker is restarted before it nears the heap limit.
-  workerIdleMemoryLimit: '2GB',
+  // Each screen suite loads the whole app, so a worker is restarted as its heap grows. Freeing a
+  // 2 GB heap takes about the 500 ms after which Jest reports that a worker failed to exit.
+  workerIdleMemoryLimit: '1GB',
 };
