@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../domain/Language';
-import { SHOCK_PHRASES } from './findShockPhrase';
+import { SHOCK_PHRASES } from './shockPhraseItems';
 
 const PLACEHOLDERS_BY_COMPARISON = {
   about: [],

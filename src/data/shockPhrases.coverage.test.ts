@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { appendRecentPhraseId } from '../domain/phrases/appendRecentPhraseId';
 import { filterCandidatePhrases } from '../domain/phrases/filterCandidatePhrases';
 import { selectPhraseId } from '../domain/phrases/selectPhraseId';
-import { SHOCK_PHRASES } from './findShockPhrase';
+import { SHOCK_PHRASES } from './shockPhraseItems';
 
 const OPEN_ENDED_MINUTES = 1e100;
 

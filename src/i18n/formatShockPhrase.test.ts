@@ -1,4 +1,4 @@
-import { SHOCK_PHRASES } from '../data/findShockPhrase';
+import { SHOCK_PHRASES } from '../data/shockPhraseItems';
 import { LANGUAGES } from '../domain/Language';
 import { calculateHourlyRate } from '../domain/profile/calculateHourlyRate';
 import { createFormatter } from './createFormatter';

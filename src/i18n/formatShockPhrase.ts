@@ -1,4 +1,4 @@
-import { findShockPhrase, SHOCK_PHRASES } from '../data/findShockPhrase';
+import { findShockPhrase, SHOCK_PHRASES } from '../data/shockPhraseItems';
 import type { Calculation } from '../domain/calculation/Calculation';
 import { calculateSalaryShare } from '../domain/calculation/perspective';
 import { calculatePhraseCount } from '../domain/phrases/calculatePhraseCount';

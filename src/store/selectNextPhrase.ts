@@ -1,4 +1,4 @@
-import { SHOCK_PHRASES } from '../data/findShockPhrase';
+import { SHOCK_PHRASES } from '../data/shockPhraseItems';
 import { appendRecentPhraseId } from '../domain/phrases/appendRecentPhraseId';
 import { selectPhraseId } from '../domain/phrases/selectPhraseId';
 import type { Progress } from '../domain/Progress';
