@@ -39,7 +39,8 @@ export default defineConfig(({ mode }) => {
     optimizeDeps: {
       // Each icon is its own entry point, so a newly imported one would restart the optimiser.
       exclude: ['lucide-react-native'],
-      include: ['react-native-svg'],
+      // The optimiser does not scan the model's worker, which imports LiteRT.
+      include: ['react-native-svg', '@litertjs/core'],
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         transform: { define },

@@ -16,7 +16,11 @@ function logRuntimeMessage(message: string): void {
 function loadRuntime(runtimePath: string): Promise<unknown> {
   // Emscripten takes its settings from the global Module object.
   Object.assign(globalThis, {
-    Module: { printErr: logRuntimeMessage },
+    Module: {
+      printErr: logRuntimeMessage,
+      // In a worker, the default is the directory of the worker's own script.
+      locateFile: (fileName: string) => runtimePath.replace(/[^/]*$/, fileName),
+    },
   });
   return loadLiteRt(runtimePath);
 }
