@@ -1,25 +1,25 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING, type SpacingToken } from './tokens';
 
-const ALIGNMENTS = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  stretch: 'stretch',
-  baseline: 'baseline',
-} as const;
+const alignStyles = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
 
-const JUSTIFICATIONS = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  between: 'space-between',
-} as const;
+const justifyStyles = StyleSheet.create({
+  start: { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  end: { justifyContent: 'flex-end' },
+  between: { justifyContent: 'space-between' },
+});
 
 export interface StackProps extends ViewProps {
   gap?: SpacingToken;
-  align?: keyof typeof ALIGNMENTS;
-  justify?: keyof typeof JUSTIFICATIONS;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   flex?: number;
 }
 
@@ -36,11 +36,9 @@ export function Stack({
       {...props}
       style={[
         gapStyles[gap],
-        {
-          flex,
-          alignItems: ALIGNMENTS[align],
-          justifyContent: JUSTIFICATIONS[justify],
-        },
+        alignStyles[align],
+        justifyStyles[justify],
+        flex !== undefined && { flex },
         style,
       ]}
     />
