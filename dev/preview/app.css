@@ -15,11 +15,11 @@ body {
 }
 
 /* A phone's scroll bars take no width, and its text fields have no focus outline. */
-body:has(#root) * {
+body:has(> #root) * {
   scrollbar-width: none;
 }
 
-body:has(#root) :is(input, textarea) {
+body:has(> #root) :is(input, textarea) {
   outline: none;
 }
 
