@@ -9,6 +9,7 @@ interface ChipProps {
   illustration?: IllustrationName;
   /** Makes the chip a radio button. Leave it undefined for a plain action. */
   isSelected?: boolean;
+  isDisabled?: boolean;
   'aria-label'?: string;
 }
 

@@ -15,6 +15,7 @@ interface ChipGroupProps<Value> {
   selectedValue: Value | undefined;
   onSelect: (value: Value) => void;
   hasEqualWidths?: boolean;
+  isDisabled?: boolean;
 }
 
 export function ChipGroup<Value extends string | number>({
@@ -23,6 +24,7 @@ export function ChipGroup<Value extends string | number>({
   selectedValue,
   onSelect,
   hasEqualWidths,
+  isDisabled,
 }: ChipGroupProps<Value>) {
   const chips = options.map(option => (
     <Chip
@@ -30,6 +32,7 @@ export function ChipGroup<Value extends string | number>({
       label={option.label}
       illustration={option.illustration}
       isSelected={option.value === selectedValue}
+      isDisabled={isDisabled}
       onPress={() => onSelect(option.value)}
     />
   ));

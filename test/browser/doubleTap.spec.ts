@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { createI18n } from '../../src/i18n/createI18n';
 import { clickButton } from './support/clickButton';
 import { getCenter } from './support/dragElement';
 import { openPreview } from './support/openPreview';
+import { openScanner } from './support/scannerSteps';
 import { test } from './support/test';
 import { waitUntilStable } from './support/waitUntilStable';
 
@@ -94,4 +96,17 @@ test('double tap: Try again on the Paywall buys nothing', async ({ page }) => {
   await doubleTap(getButton(page, 'Try again'));
 
   await expect(getButton(page, 'Buy for')).toBeEnabled();
+});
+
+test('double tap: Take photo does not press Convert after a failed capture', async ({
+  page,
+}) => {
+  await openPreview(page, { camera: 'captureError' });
+  await openScanner({ page, t: createI18n('en').t });
+  await page.getByText('Fill the frame with one object').waitFor();
+
+  await doubleTap(getButton(page, 'Take photo'));
+
+  await expect(page.getByText("Couldn't take the photo")).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -17,27 +17,35 @@ interface FakeCamera extends Camera {
   permissionAnswer: 'granted' | 'denied';
   permissionRequestCount: number;
   status: CameraStatus;
-  captureOutcome: 'success' | 'error';
+  /** A 'pending' capture never settles. */
+  captureOutcome: 'success' | 'pending' | 'error' | 'encodingError';
   /** The props of the mounted view; false when none is mounted. */
   isActive: boolean;
   isTorchOn: boolean;
 }
 
-const BLACK_PHOTO: CapturedPhoto = {
-  image: {
-    width: MODEL_INPUT_SIZE,
-    height: MODEL_INPUT_SIZE,
-    pixels: new Uint8Array(MODEL_INPUT_SIZE * MODEL_INPUT_SIZE * 3),
-  },
-  previewUri: 'data:image/jpeg;base64,',
+const BLACK_IMAGE = {
+  width: MODEL_INPUT_SIZE,
+  height: MODEL_INPUT_SIZE,
+  pixels: new Uint8Array(MODEL_INPUT_SIZE * MODEL_INPUT_SIZE * 3),
 };
 
 export function createFakeCamera(): FakeCamera {
+  async function encodePhoto(): Promise<string> {
+    if (camera.captureOutcome === 'encodingError') {
+      throw new Error('Simulated encoding failure');
+    }
+    return 'data:image/jpeg;base64,';
+  }
+
   async function capturePhoto(): Promise<CapturedPhoto> {
     if (camera.captureOutcome === 'error') {
       throw new Error('Simulated capture failure');
     }
-    return BLACK_PHOTO;
+    if (camera.captureOutcome === 'pending') {
+      return new Promise(() => undefined);
+    }
+    return { image: BLACK_IMAGE, previewUriPromise: encodePhoto() };
   }
 
   function usePermission(): CameraPermission {

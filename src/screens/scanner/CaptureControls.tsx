@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Icon } from '../../ui/Icon';
@@ -15,9 +16,10 @@ export const CAPTURE_CONTROLS_HEIGHT = 184;
 const CAPTURE_BUTTON_SIZE = 80;
 /** Larger text would exceed `CAPTURE_CONTROLS_HEIGHT` and cover the viewfinder. */
 const MAX_FONT_SCALE = 1.4;
+/** A faster capture goes straight to the review, without a flash of the spinner. */
+const SPINNER_DELAY_MS = 150;
 
-export type CaptureStatus =
-  'startingCamera' | 'loadingModel' | 'ready' | 'recognizing';
+export type CaptureStatus = 'startingCamera' | 'loadingModel' | 'ready';
 
 interface CaptureControlsProps {
   status: CaptureStatus;
@@ -27,9 +29,23 @@ interface CaptureControlsProps {
 export function CaptureControls({ status, onCapture }: CaptureControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const statusText = t(`scanner.status.${status}`);
-  const isBusy = status !== 'ready';
+  const [isCapturing, setIsCapturing] = useState(false);
+  const spinnerTimeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const statusText = t(
+    `scanner.status.${isCapturing ? 'recognizing' : status}`,
+  );
+  const isBusy = isCapturing || status !== 'ready';
   useAnnouncement(isBusy ? undefined : statusText);
+
+  useEffect(() => () => clearTimeout(spinnerTimeoutId.current), []);
+
+  function handlePress(): void {
+    spinnerTimeoutId.current ??= setTimeout(
+      () => setIsCapturing(true),
+      SPINNER_DELAY_MS,
+    );
+    onCapture();
+  }
 
   return (
     <Stack gap="xl" align="center" style={styles.controls}>
@@ -58,7 +74,7 @@ export function CaptureControls({ status, onCapture }: CaptureControlsProps) {
         aria-label={t('scanner.capture')}
         aria-busy={isBusy}
         isDisabled={isBusy}
-        onPress={onCapture}
+        onPress={handlePress}
         style={styles.button}
       >
         <Stack

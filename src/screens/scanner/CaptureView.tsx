@@ -24,20 +24,17 @@ import {
   type CaptureStatus,
 } from './CaptureControls';
 import { useIsForeground } from './useIsForeground';
-import type { ScanState } from './useScan';
 import { ViewfinderOverlay } from './ViewfinderOverlay';
 
 interface CaptureViewProps {
-  scanState: ScanState;
   isModelReady: boolean;
   cameraStatus: CameraStatus;
   onCameraStatusChange: (status: CameraStatus) => void;
   onCapture: (capturePhoto: () => Promise<CapturedPhoto>) => void;
 }
 
-/** The full-screen preview, from the camera's start until the photo is recognised. */
+/** The full-screen preview, from the camera's start until the photo is taken. */
 export function CaptureView({
-  scanState,
   isModelReady,
   cameraStatus,
   onCameraStatusChange,
@@ -57,16 +54,11 @@ export function CaptureView({
     top: insets.top + CAMERA_HEADER_HEIGHT,
     bottom: bottomInset + CAPTURE_CONTROLS_HEIGHT,
   });
-  const frozenPhotoUri =
-    scanState.type === 'recognizing' ? scanState.photoUri : undefined;
-  const isActive = isFocused && isForeground && frozenPhotoUri === undefined;
+  const isActive = isFocused && isForeground;
   const isTorchOn = isActive && isTorchSelected;
   const hasTorch = cameraStatus.type === 'ready' && cameraStatus.hasTorch;
 
   function getCaptureStatus(): CaptureStatus {
-    if (scanState.type !== 'idle') {
-      return 'recognizing';
-    }
     if (cameraStatus.type !== 'ready') {
       return 'startingCamera';
     }
@@ -100,10 +92,7 @@ export function CaptureView({
           onStatusChange={onCameraStatusChange}
         />
       </View>
-      <ViewfinderOverlay
-        viewfinder={viewfinder}
-        frozenPhotoUri={frozenPhotoUri}
-      />
+      <ViewfinderOverlay viewfinder={viewfinder} />
       <CameraHeader action={hasTorch && torchButton} />
       <CaptureControls status={getCaptureStatus()} onCapture={handleCapture} />
     </View>

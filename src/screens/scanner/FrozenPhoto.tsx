@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useContext, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,22 +6,31 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADII } from '../../ui/tokens';
 import { CAMERA_BACKGROUND, SCRIM_OPACITY } from './cameraColors';
 import { CAMERA_HEADER_HEIGHT, CameraHeader } from './CameraHeader';
+import { ScanContext } from './ScanContext';
 
-/** The photo under the camera header. It takes the height that the review panel leaves free. */
-export function FrozenPhoto({ uri }: { uri: string }) {
+function PhotoImage() {
   const { t } = useTranslation();
+  const { photoUri } = useContext(ScanContext);
+  return photoUri ? (
+    <Image
+      accessible
+      aria-label={t('scanner.photo')}
+      source={{ uri: photoUri }}
+      fadeDuration={0}
+      style={StyleSheet.absoluteFill}
+    />
+  ) : null;
+}
+
+function FrozenPhotoContent() {
   const gradientId = useId();
   const headerBottom = useSafeAreaInsets().top + CAMERA_HEADER_HEIGHT;
 
   return (
     <View style={styles.container}>
-      <Image
-        accessible
-        aria-label={t('scanner.photo')}
-        source={{ uri }}
-        fadeDuration={0}
-        style={styles.photo}
-      />
+      <View style={styles.photo}>
+        <PhotoImage />
+      </View>
       <View aria-hidden style={styles.scrim}>
         <Svg width="100%" height={2 * headerBottom}>
           <Defs>
@@ -42,6 +51,9 @@ export function FrozenPhoto({ uri }: { uri: string }) {
   );
 }
 
+/** The photo under the camera header. It takes the height that the review panel leaves free. */
+export const FrozenPhoto = memo(FrozenPhotoContent);
+
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   // Continues behind the panel's rounded corners.
@@ -51,6 +63,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: -RADII.sheet,
+    backgroundColor: CAMERA_BACKGROUND,
   },
   scrim: {
     position: 'absolute',

@@ -8,7 +8,8 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { CloseButton } from './CloseButton';
 import { PriceEditor } from './PriceEditor';
-import { ProductSelector } from './ProductSelector';
+import { ProductActions } from './ProductActions';
+import { ProductOptions } from './ProductOptions';
 import type { PriceDraft } from './usePriceDraft';
 
 /** In a shorter window, the full-size illustration would push the price field out of view. */
@@ -66,7 +67,8 @@ export function ManualEntryView({
         )}
         <Stack gap="xs">
           <PriceEditor draft={draft} onSubmit={convertPrice} />
-          <ProductSelector draft={draft} />
+          <ProductOptions draft={draft} />
+          <ProductActions draft={draft} />
         </Stack>
       </Stack>
     </Screen>

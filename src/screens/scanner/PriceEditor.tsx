@@ -20,11 +20,17 @@ const MAX_LARGE_BADGE_LENGTH = 12;
 
 interface PriceEditorProps {
   draft: PriceDraft;
+  /** Shows the tiers already, so that the layout stays when the estimate arrives. */
+  isEstimatePending?: boolean;
   onSubmit: () => void;
 }
 
 /** The price field with its live work time and, for a catalog item, the usual range and tiers. */
-export function PriceEditor({ draft, onSubmit }: PriceEditorProps) {
+export function PriceEditor({
+  draft,
+  isEstimatePending,
+  onSubmit,
+}: PriceEditorProps) {
   const { t, formatMoney, formatWorkTime } = useFormatter();
   const profile = useProfile();
   const { form, estimate, isEstimated, replacedInput, workMinutes } = draft;
@@ -85,15 +91,16 @@ export function PriceEditor({ draft, onSubmit }: PriceEditorProps) {
       {draft.staleRatesNote ? (
         <Notice tone="warning" message={draft.staleRatesNote} />
       ) : null}
-      {estimate && (
+      {(estimate || isEstimatePending) && (
         <ChipGroup
           hasEqualWidths
+          isDisabled={!estimate}
           label={t('scanner.tiers.label')}
           options={PRICE_TIERS.map(tier => ({
             value: tier,
             label: t(`scanner.tiers.${tier}`),
           }))}
-          selectedValue={isEstimated ? estimate.tier : undefined}
+          selectedValue={isEstimated ? estimate?.tier : undefined}
           onSelect={draft.selectTier}
         />
       )}

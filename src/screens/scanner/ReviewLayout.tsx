@@ -8,7 +8,6 @@ import { useBottomInset } from '../../ui/useBottomInset';
 import { FrozenPhoto } from './FrozenPhoto';
 
 interface ReviewLayoutProps {
-  photoUri: string;
   children: ReactNode;
   /** Stays visible below `children`, on a small phone and with the keyboard open. */
   editor: ReactNode;
@@ -17,12 +16,7 @@ interface ReviewLayoutProps {
 }
 
 /** A panel over the frozen photo. It grows up to the header, and scrolls beyond that. */
-export function ReviewLayout({
-  photoUri,
-  children,
-  editor,
-  buttons,
-}: ReviewLayoutProps) {
+export function ReviewLayout({ children, editor, buttons }: ReviewLayoutProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
 
@@ -33,7 +27,7 @@ export function ReviewLayout({
       keyboardVerticalOffset={SPACING.sm - bottomInset}
       style={styles.screen}
     >
-      <FrozenPhoto uri={photoUri} />
+      <FrozenPhoto />
       <View style={[styles.panel, { paddingBottom: bottomInset }]}>
         <ScrollView
           style={styles.choices}

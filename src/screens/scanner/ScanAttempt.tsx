@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import type { CameraPermission } from '../../services/camera/Camera';
+import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard';
 import { ScanFlow } from './ScanFlow';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { usePriceDraft } from './usePriceDraft';
@@ -21,10 +22,11 @@ export function ScanAttempt({
   const { confirmDiscard, dialogProps } = useDiscardConfirmation(
     draft.hasTypedPrice,
   );
-  const requestRestart = useCallback(
-    () => confirmDiscard(onRestart),
-    [confirmDiscard, onRestart],
-  );
+  const blockSecondTap = useDoubleTapGuard();
+  const requestRestart = useCallback(() => {
+    blockSecondTap();
+    confirmDiscard(onRestart);
+  }, [blockSecondTap, confirmDiscard, onRestart]);
 
   return (
     <>

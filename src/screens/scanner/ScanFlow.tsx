@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import type {
   CameraPermission,
   CameraStatus,
@@ -8,6 +10,7 @@ import { CaptureView } from './CaptureView';
 import { ManualEntryView } from './ManualEntryView';
 import { PermissionDeniedView } from './PermissionDeniedView';
 import { PermissionRequestView } from './PermissionRequestView';
+import { ScanContext } from './ScanContext';
 import { ScanLimitView } from './ScanLimitView';
 import { ScanReview } from './ScanReview';
 import { useModelStatus } from './useModelStatus';
@@ -18,6 +21,7 @@ import { useScan } from './useScan';
 interface ScanFlowProps {
   permission: CameraPermission;
   draft: PriceDraft;
+  /** Must be memoised. */
   onRestart: () => void;
 }
 
@@ -29,39 +33,14 @@ export function ScanFlow({ permission, draft, onRestart }: ScanFlowProps) {
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>({
     type: 'starting',
   });
-  const { scanState, newRewardIds, startScan } = useScan(({ item }) =>
-    draft.selectItem(item),
-  );
-  const retryAction = { label: t('common.retry'), onPress: onRestart };
-
-  if (scanState.type === 'completed') {
-    return (
-      <ScanReview
-        result={scanState.result}
-        newRewardIds={newRewardIds}
-        draft={draft}
-        onRetake={onRestart}
-      />
-    );
-  }
-  // After the review, which the last free scan keeps, and before any camera prompt.
-  if (scanState.type === 'idle' && remainingScanCount === 0) {
-    return <ScanLimitView draft={draft} />;
-  }
-  if (permission.status === 'undetermined') {
-    return (
-      <PermissionRequestView requestPermission={permission.requestPermission} />
-    );
-  }
-  if (permission.status === 'denied') {
-    return <PermissionDeniedView draft={draft} />;
-  }
-  if (cameraStatus.type === 'noDevice') {
-    return <ManualEntryView reason="noCamera" draft={draft} />;
-  }
+  const { scan, startScan } = useScan();
+  const isCaptured = scan.status === 'captured';
+  // The review mounts hidden while the camera starts, so that a capture only has to reveal it.
+  const isReviewMounted = useDeferredValue(true, false);
+  useAndroidBackButton(isCaptured ? onRestart : undefined);
 
   function findFailure() {
-    if (scanState.type === 'captureFailed') {
+    if (scan.status === 'captureFailed') {
       return 'captureFailed';
     }
     if (cameraStatus.type === 'failed') {
@@ -70,19 +49,55 @@ export function ScanFlow({ permission, draft, onRestart }: ScanFlowProps) {
     return modelStatus === 'failed' ? 'modelFailed' : undefined;
   }
 
-  const failure = findFailure();
-  if (failure) {
-    return (
+  /** Returns the view that explains why no photo can be taken, or `null` if one can. */
+  function renderFallback() {
+    // Before any camera prompt.
+    if (remainingScanCount === 0) {
+      return <ScanLimitView draft={draft} />;
+    }
+    if (permission.status === 'undetermined') {
+      return (
+        <PermissionRequestView
+          requestPermission={permission.requestPermission}
+        />
+      );
+    }
+    if (permission.status === 'denied') {
+      return <PermissionDeniedView draft={draft} />;
+    }
+    if (cameraStatus.type === 'noDevice') {
+      return <ManualEntryView reason="noCamera" draft={draft} />;
+    }
+    const failure = findFailure();
+    const retryAction = { label: t('common.retry'), onPress: onRestart };
+    return failure ? (
       <ManualEntryView reason={failure} action={retryAction} draft={draft} />
-    );
+    ) : null;
   }
+
+  // A review stays even when its scan was the last free one.
+  const fallback = isCaptured ? null : renderFallback();
+
   return (
-    <CaptureView
-      scanState={scanState}
-      isModelReady={modelStatus === 'ready'}
-      cameraStatus={cameraStatus}
-      onCameraStatusChange={setCameraStatus}
-      onCapture={startScan}
-    />
+    fallback ?? (
+      <ScanContext value={scan}>
+        <View style={isCaptured ? styles.review : styles.hiddenReview}>
+          {isReviewMounted && <ScanReview draft={draft} onRetake={onRestart} />}
+        </View>
+        {!isCaptured && (
+          <CaptureView
+            isModelReady={modelStatus === 'ready'}
+            cameraStatus={cameraStatus}
+            onCameraStatusChange={setCameraStatus}
+            onCapture={startScan}
+          />
+        )}
+      </ScanContext>
+    )
   );
 }
+
+const styles = StyleSheet.create({
+  review: { flex: 1 },
+  hiddenReview: { display: 'none' },
+});

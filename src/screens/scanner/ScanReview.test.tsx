@@ -33,7 +33,58 @@ async function pressAndroidBackButton() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+describe('during recognition', () => {
+  async function renderPendingReview() {
+    const app = await renderApp();
+    app.recognizer.outcome = 'deferred';
+    await scanObject();
+    return app;
+  }
+
+  it('shows the photo', async () => {
+    await renderPendingReview();
+
+    expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['button', 'Confirm'],
+    ['radio', 'Budget'],
+  ])('disables the %s %s', async (role, name) => {
+    await renderPendingReview();
+
+    expect(screen.getByRole(role, { name })).toBeDisabled();
+  });
+
+  it('keeps a typed price when the estimate arrives', async () => {
+    const app = await renderPendingReview();
+    await typePrice('89');
+
+    await act(async () => app.recognizer.resolveRecognition());
+
+    expect(getPriceField()).toHaveDisplayValue('89');
+  });
+
+  it('keeps a catalog item when the candidates arrive', async () => {
+    const app = await renderPendingReview();
+    await selectCatalogItem('Bananas');
+
+    await act(async () => app.recognizer.resolveRecognition());
+
+    expect(screen.getByRole('radio', { name: 'Bananas' })).toBeChecked();
+  });
+});
+
 describe('estimate', () => {
+  it('appears although the photo cannot be encoded', async () => {
+    const app = await renderApp();
+    app.camera.captureOutcome = 'encodingError';
+
+    await scanObject();
+
+    expect(screen.getByLabelText('Estimated price')).toBeOnTheScreen();
+  });
+
   it('shows the usual range', async () => {
     await renderReview();
 

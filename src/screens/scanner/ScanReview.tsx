@@ -1,47 +1,42 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NewRewardCards } from '../../components/NewRewardCards';
-import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { useFormatter } from '../../i18n/useFormatter';
 import { useRootNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useHaptics } from '../../ui/useHaptics';
 import { PriceEditor } from './PriceEditor';
-import { ProductSelector } from './ProductSelector';
+import { ProductActions } from './ProductActions';
+import { RecognitionSection } from './RecognitionSection';
+import type { Recognition } from './recognizeProduct';
 import { ReviewLayout } from './ReviewLayout';
 import type { PriceDraft } from './usePriceDraft';
 import { useRemainingScanCount } from './useRemainingScanCount';
-import type { ScanResult } from './useScan';
+import { useScanCounter } from './useScanCounter';
 
 interface ScanReviewProps {
-  result: ScanResult;
-  newRewardIds: string[];
   draft: PriceDraft;
-  /** Must be memoised. */
   onRetake: () => void;
 }
 
-/** The frozen photo with its candidates or, when it has none, with manual entry. */
-export function ScanReview({
-  result: { outcome, photoUri, candidates },
-  newRewardIds,
-  draft,
-  onRetake,
-}: ScanReviewProps) {
-  const { t, language } = useFormatter();
+function ScanReviewContent({ draft, onRetake }: ScanReviewProps) {
+  const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { playHapticEffect } = useHaptics();
   const remainingScanCount = useRemainingScanCount();
-  const isRecognized = outcome === 'recognized';
-  const title = isRecognized
-    ? t('scanner.candidates.title')
-    : t(`scanner.${outcome}.title`);
-  const topName = candidates[0]?.item.names[language];
-  useAnnouncement(
-    topName ? t('scanner.candidates.announcement', { name: topName }) : title,
-  );
-  useAndroidBackButton(onRetake);
+  const { newRewardIds, countScan } = useScanCounter();
+  const [outcome, setOutcome] = useState<Recognition['outcome']>();
+  const isRecognizing = outcome === undefined;
+
+  function applyRecognition(recognition: Recognition): void {
+    setOutcome(recognition.outcome);
+    const [topCandidate] = recognition.candidates;
+    if (topCandidate && navigation.isFocused()) {
+      draft.selectItem(draft.estimate?.item ?? topCandidate.item);
+      playHapticEffect('success');
+      countScan();
+    }
+  }
 
   // The Paywall opens over the review, so the estimate of the last free scan is kept.
   function retakePhoto(): void {
@@ -53,13 +48,18 @@ export function ScanReview({
   }
 
   function confirmPrice(): void {
-    draft.saveDraft(isRecognized ? 'scan' : 'manual');
+    draft.saveDraft(outcome === 'recognized' ? 'scan' : 'manual');
   }
 
   return (
     <ReviewLayout
-      photoUri={photoUri}
-      editor={<PriceEditor draft={draft} onSubmit={confirmPrice} />}
+      editor={
+        <PriceEditor
+          draft={draft}
+          isEstimatePending={isRecognizing}
+          onSubmit={confirmPrice}
+        />
+      }
       buttons={
         <>
           <Button
@@ -70,6 +70,7 @@ export function ScanReview({
           />
           <Button
             label={t('common.confirm')}
+            isDisabled={isRecognizing}
             onPress={confirmPrice}
             style={styles.confirmButton}
           />
@@ -77,21 +78,16 @@ export function ScanReview({
       }
     >
       <NewRewardCards rewardIds={newRewardIds} />
-      <Stack gap="xs" style={styles.heading}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {!isRecognized && (
-          <Text color="textSecondary">{t(`scanner.${outcome}.message`)}</Text>
-        )}
-      </Stack>
-      <ProductSelector draft={draft} candidates={candidates} />
+      <RecognitionSection draft={draft} onShow={applyRecognition} />
+      <ProductActions draft={draft} isEstimatePending={isRecognizing} />
     </ReviewLayout>
   );
 }
 
+/** The frozen photo with its candidates or, when it has none, with manual entry. */
+export const ScanReview = memo(ScanReviewContent);
+
 const styles = StyleSheet.create({
-  heading: { paddingVertical: SPACING.xs },
   retakeButton: { flexGrow: 1 },
   confirmButton: { flexGrow: 6 },
 });

@@ -126,6 +126,14 @@ describe('camera', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
   });
 
+  it('shows progress during a slow capture', async () => {
+    await renderScanner({ camera: { captureOutcome: 'pending' } });
+
+    await pressButton('Take photo');
+
+    expect(await screen.findByText('Recognising…')).toBeOnTheScreen();
+  });
+
   it('has a light status bar', async () => {
     await renderScanner();
 
@@ -222,6 +230,16 @@ describe('scan count', () => {
     await pressButton('Take photo');
 
     await pressButton('Close');
+    await act(async () => app.recognizer.resolveRecognition());
+
+    expect((await app.readStoredData()).scanCounter).toBeNull();
+  });
+
+  it('stays when the user retakes during recognition', async () => {
+    const app = await renderScanner({ recognizer: { outcome: 'deferred' } });
+    await pressButton('Take photo');
+
+    await pressButton('Retake');
     await act(async () => app.recognizer.resolveRecognition());
 
     expect((await app.readStoredData()).scanCounter).toBeNull();

@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Viewfinder } from '../../services/camera/Camera';
 import { RADII } from '../../ui/tokens';
@@ -34,28 +34,13 @@ function createTopLeftBracketPath({ x, y }: Viewfinder): string {
   return `M${x} ${y + RADIUS + BRACKET_LINE_LENGTH} v${-BRACKET_LINE_LENGTH} ${ARC} ${RADIUS} ${-RADIUS} h${BRACKET_LINE_LENGTH}`;
 }
 
-interface ViewfinderOverlayProps {
-  viewfinder: Viewfinder;
-  frozenPhotoUri: string | undefined;
-}
-
 /** Dims everything outside the square that the model sees, and marks its corners. */
-export function ViewfinderOverlay({
-  viewfinder,
-  frozenPhotoUri,
-}: ViewfinderOverlayProps) {
+export function ViewfinderOverlay({ viewfinder }: { viewfinder: Viewfinder }) {
   const { colors } = useTheme();
   const { x, y, size } = viewfinder;
 
   return (
     <View aria-hidden style={styles.overlay}>
-      {frozenPhotoUri ? (
-        <Image
-          source={{ uri: frozenPhotoUri }}
-          fadeDuration={0}
-          style={[styles.photo, { left: x, top: y, width: size, height: size }]}
-        />
-      ) : null}
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Path
           d={createScrimPath(viewfinder)}
@@ -69,7 +54,7 @@ export function ViewfinderOverlay({
             d={createTopLeftBracketPath(viewfinder)}
             transform={`rotate(${degrees} ${x + size / 2} ${y + size / 2})`}
             fill="none"
-            stroke={frozenPhotoUri ? colors.heroAction : colors.onHero}
+            stroke={colors.onHero}
             strokeWidth={4}
             strokeLinecap="round"
           />
@@ -81,5 +66,4 @@ export function ViewfinderOverlay({
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  photo: { position: 'absolute' },
 });

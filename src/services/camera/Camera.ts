@@ -19,8 +19,8 @@ export interface Viewfinder {
 /** The upright square inside the viewfinder. It exists only in memory. */
 export interface CapturedPhoto {
   image: RgbImage;
-  /** A data URI of the same square, for the frozen frame. */
-  previewUri: string;
+  /** A data URI of the same square, for the frozen frame. It is encoded while the model runs. */
+  previewUriPromise: Promise<string>;
 }
 
 export interface CameraViewHandle {

@@ -13,6 +13,9 @@ function setUpCapture({
   photoWidth = 1200,
   photoHeight = 1600,
   pixelFormat = 'BGRA',
+  encodeImage = async () => ({
+    buffer: Uint8Array.of(0xff, 0xd8, 0xff).buffer,
+  }),
 } = {}) {
   const operations: string[] = [];
   const liveResources = new Set();
@@ -40,9 +43,7 @@ function setUpCapture({
         );
         return { width, height, buffer, pixelFormat };
       },
-      async toEncodedImageDataAsync() {
-        return { buffer: Uint8Array.of(0xff, 0xd8, 0xff).buffer };
-      },
+      toEncodedImageDataAsync: encodeImage,
     });
   }
 
@@ -77,9 +78,29 @@ describe('captureViewfinder', () => {
   });
 
   it('returns the frozen frame as a data URI', async () => {
-    const { previewUri } = await setUpCapture().capturePhoto();
+    const { previewUriPromise } = await setUpCapture().capturePhoto();
 
-    expect(previewUri).toBe('data:image/jpeg;base64,/9j/');
+    expect(await previewUriPromise).toBe('data:image/jpeg;base64,/9j/');
+  });
+
+  it('returns the pixels before the frozen frame is encoded', async () => {
+    const { capturePhoto } = setUpCapture({
+      encodeImage: () => new Promise(() => {}),
+    });
+
+    const { image } = await capturePhoto();
+
+    expect(image.pixels).toHaveLength(224 * 224 * 3);
+  });
+
+  it('frees nothing while the frozen frame is encoded', async () => {
+    const { capturePhoto, liveResources } = setUpCapture({
+      encodeImage: () => new Promise(() => {}),
+    });
+
+    await capturePhoto();
+
+    expect(liveResources.size).toBe(6);
   });
 
   it('resizes before cropping, which applies the orientation on iOS', async () => {
@@ -113,7 +134,19 @@ describe('captureViewfinder', () => {
   it('frees every native object', async () => {
     const { capturePhoto, liveResources } = setUpCapture();
 
-    await capturePhoto();
+    const { previewUriPromise } = await capturePhoto();
+    await previewUriPromise;
+
+    expect(liveResources.size).toBe(0);
+  });
+
+  it('frees every native object after an encoding failure', async () => {
+    const { capturePhoto, liveResources } = setUpCapture({
+      encodeImage: () => Promise.reject(new Error('out of memory')),
+    });
+
+    const { previewUriPromise } = await capturePhoto();
+    await expect(previewUriPromise).rejects.toThrow('out of memory');
 
     expect(liveResources.size).toBe(0);
   });

@@ -9,6 +9,14 @@ import type { CapturedPhoto, Viewfinder } from './Camera';
 const MAX_PREVIEW_SIZE = 896;
 const PREVIEW_JPEG_QUALITY = 85;
 
+async function encodeDataUri(image: Image): Promise<string> {
+  const { buffer } = await image.toEncodedImageDataAsync(
+    'jpg',
+    PREVIEW_JPEG_QUALITY,
+  );
+  return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(buffer))}`;
+}
+
 /** Captures the square inside `viewfinder` in memory, and frees every native image that it makes. */
 export async function captureViewfinder(
   photoOutput: CameraPhotoOutput,
@@ -23,6 +31,10 @@ export async function captureViewfinder(
   ): Resource {
     resources.push(resource);
     return resource;
+  }
+
+  function disposeResources(): void {
+    resources.forEach(resource => resource.dispose());
   }
 
   // Android's bilinear filter skips pixels below half size, so larger reductions go in steps.
@@ -70,15 +82,12 @@ export async function captureViewfinder(
       square,
       MODEL_INPUT_SIZE / square.width,
     );
-    const { buffer } = await square.toEncodedImageDataAsync(
-      'jpg',
-      PREVIEW_JPEG_QUALITY,
-    );
     return {
       image: toRgbImage(await modelImage.toRawPixelDataAsync()),
-      previewUri: `data:image/jpeg;base64,${fromByteArray(new Uint8Array(buffer))}`,
+      previewUriPromise: encodeDataUri(square).finally(disposeResources),
     };
-  } finally {
-    resources.forEach(resource => resource.dispose());
+  } catch (error) {
+    disposeResources();
+    throw error;
   }
 }

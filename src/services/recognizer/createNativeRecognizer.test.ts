@@ -26,6 +26,13 @@ function setUpRecognizer() {
   return { recognizer: createNativeRecognizer(), loadMock, run, writeOutput };
 }
 
+async function loadRecognizer() {
+  const mocks = setUpRecognizer();
+  await mocks.recognizer.loadModel();
+  mocks.run.mockClear();
+  return mocks;
+}
+
 describe('createNativeRecognizer', () => {
   it('loads nothing until it is used', () => {
     const { loadMock } = setUpRecognizer();
@@ -52,8 +59,16 @@ describe('createNativeRecognizer', () => {
     await expect(recognizer.loadModel()).resolves.toBeUndefined();
   });
 
-  it('passes the pixels as one float32 buffer', async () => {
+  it('runs the model once while loading', async () => {
     const { recognizer, run } = setUpRecognizer();
+
+    await recognizer.loadModel();
+
+    expect(run).toHaveBeenCalledTimes(1);
+  });
+
+  it('passes the pixels as one float32 buffer', async () => {
+    const { recognizer, run } = await loadRecognizer();
 
     await recognizer.recognize(WHITE_IMAGE);
 
@@ -62,7 +77,7 @@ describe('createNativeRecognizer', () => {
   });
 
   it('names the most likely output', async () => {
-    const { recognizer } = setUpRecognizer();
+    const { recognizer } = await loadRecognizer();
 
     const [topCandidate] = await recognizer.recognize(WHITE_IMAGE);
 
@@ -70,7 +85,7 @@ describe('createNativeRecognizer', () => {
   });
 
   it('rejects an input of the wrong byte length', async () => {
-    const { recognizer } = setUpRecognizer();
+    const { recognizer } = await loadRecognizer();
 
     await expect(
       recognizer.recognize({ ...WHITE_IMAGE, pixels: new Uint8Array(3) }),
@@ -78,7 +93,7 @@ describe('createNativeRecognizer', () => {
   });
 
   it('starts no run while another is in progress', async () => {
-    const { recognizer, run } = setUpRecognizer();
+    const { recognizer, run } = await loadRecognizer();
     run.mockReturnValueOnce(new Promise(() => {}));
 
     recognizer.recognize(WHITE_IMAGE);
@@ -89,7 +104,7 @@ describe('createNativeRecognizer', () => {
   });
 
   it('gives concurrent calls their own results', async () => {
-    const { recognizer, run, writeOutput } = setUpRecognizer();
+    const { recognizer, run, writeOutput } = await loadRecognizer();
     run.mockImplementationOnce(async () => writeOutput('apple'));
 
     const results = await Promise.all([
@@ -101,7 +116,7 @@ describe('createNativeRecognizer', () => {
   });
 
   it('runs again after a failed run', async () => {
-    const { recognizer, run } = setUpRecognizer();
+    const { recognizer, run } = await loadRecognizer();
     run.mockRejectedValueOnce(new Error('invoke failed'));
 
     await expect(recognizer.recognize(WHITE_IMAGE)).rejects.toThrow(

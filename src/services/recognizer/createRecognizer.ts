@@ -1,5 +1,6 @@
 import { RECOGNITION_LABELS } from '../../data/productLabels';
 import { rankLabels } from '../../domain/recognition/rankLabels';
+import { MODEL_INPUT_SIZE } from '../../domain/recognition/RgbImage';
 import { toModelInput } from '../../domain/recognition/toModelInput';
 import type { ModelRunner } from './ModelRunner';
 import type { Recognizer } from './Recognizer';
@@ -11,8 +12,15 @@ export function createRecognizer(
   let runnerPromise: Promise<ModelRunner> | undefined;
   let previousRun: Promise<unknown> = Promise.resolve();
 
+  // A model's first run is its slowest, so it happens here and not in the first scan.
+  async function loadWarmRunner(): Promise<ModelRunner> {
+    const runModel = await loadRunner();
+    await runModel(new Float32Array(MODEL_INPUT_SIZE * MODEL_INPUT_SIZE * 3));
+    return runModel;
+  }
+
   function getRunner(): Promise<ModelRunner> {
-    runnerPromise ??= loadRunner().catch(error => {
+    runnerPromise ??= loadWarmRunner().catch(error => {
       runnerPromise = undefined;
       throw error;
     });

@@ -11,9 +11,15 @@ export async function openScanner({ page, t }: PageContext): Promise<void> {
     .click();
 }
 
-/** Opens the Scanner, captures the camera's sample photo and waits for the review. */
+/** Opens the Scanner, captures the camera's sample photo and waits for its recognition. */
 export async function scanSamplePhoto({ page, t }: PageContext): Promise<void> {
   await openScanner({ page, t });
   await page.getByRole('button', { name: t('scanner.capture') }).click();
-  await page.getByRole('button', { name: t('scanner.retake') }).waitFor();
+  await page
+    .getByRole('button', {
+      name: t('common.confirm'),
+      exact: true,
+      disabled: false,
+    })
+    .waitFor();
 }

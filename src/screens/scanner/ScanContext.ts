@@ -1,0 +1,15 @@
+import { createContext } from 'react';
+import type { Recognition } from './recognizeProduct';
+
+export interface Scan {
+  status: 'idle' | 'captureFailed' | 'captured';
+  /** Absent until the photo is encoded, and if the encoding fails. */
+  photoUri?: string;
+  /** Absent until the model has run. */
+  recognition?: Recognition;
+}
+
+export const IDLE_SCAN: Scan = { status: 'idle' };
+
+/** Takes the photo and the candidates to their views without rendering the rest of the review. */
+export const ScanContext = createContext(IDLE_SCAN);
