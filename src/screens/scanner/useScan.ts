@@ -13,8 +13,9 @@ export function useScan() {
   // A second tap can arrive before the render that disables the button.
   const hasStarted = useRef(false);
 
-  function updateScan(changes: Partial<Scan>): void {
-    setScan(currentScan => ({ ...currentScan, ...changes }));
+  // Sets the status too, because this update can overtake the transition in `startScan`.
+  function addResult(result: Omit<Scan, 'status'>): void {
+    setScan(currentScan => ({ ...currentScan, ...result, status: 'captured' }));
   }
 
   async function startScan(
@@ -28,7 +29,7 @@ export function useScan() {
     const photo = await capturePhoto().catch(() => undefined);
     // As a transition, this render does not delay the start of the model.
     startTransition(() => {
-      updateScan({ status: photo ? 'captured' : 'captureFailed' });
+      setScan({ status: photo ? 'captured' : 'captureFailed' });
       // Confirm or Convert takes the position of the capture button.
       blockSecondTap();
     });
@@ -36,11 +37,11 @@ export function useScan() {
       return;
     }
     photo.previewUriPromise.then(
-      photoUri => updateScan({ photoUri }),
+      photoUri => addResult({ photoUri }),
       // The review works without the photo.
       () => undefined,
     );
-    updateScan({
+    addResult({
       recognition: await recognizeProduct(recognizer, photo.image),
     });
   }
