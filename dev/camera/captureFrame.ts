@@ -7,32 +7,40 @@ import type {
 } from '../../src/services/camera/Camera';
 import { resetCanvas } from './resetCanvas';
 
-function createSquare(size: number): CanvasRenderingContext2D {
-  return resetCanvas(document.createElement('canvas'), size, size);
-}
-
-/** Encodes in a later task, so that the caller gets the pixels first, as on a phone. */
-async function encodeDataUri(canvas: HTMLCanvasElement): Promise<string> {
-  await new Promise(resolve => setTimeout(resolve));
-  return canvas.toDataURL('image/jpeg');
-}
-
 /** Returns the square of `frame` that lies inside `viewfinder`. */
 export function captureFrame(
   frame: HTMLCanvasElement,
   viewfinder: Viewfinder,
 ): CapturedPhoto {
   const { x, y, size } = calculateCropRect(viewfinder, frame);
-  const square = createSquare(size);
-  square.drawImage(frame, -x, -y);
 
-  const modelSquare = createSquare(MODEL_INPUT_SIZE);
-  const { width, height } = modelSquare.canvas;
-  modelSquare.drawImage(square.canvas, 0, 0, width, height);
-  const { buffer } = modelSquare.getImageData(0, 0, width, height).data;
+  function drawSquare(outputSize: number): CanvasRenderingContext2D {
+    const canvas = document.createElement('canvas');
+    const context = resetCanvas(canvas, outputSize, outputSize);
+    context.drawImage(frame, x, y, size, size, 0, 0, outputSize, outputSize);
+    return context;
+  }
 
+  async function encodeSquare(): Promise<string> {
+    const { canvas } = drawSquare(size);
+    // The caller gets the pixels first, as on a phone.
+    await new Promise(resolve => setTimeout(resolve));
+    return canvas.toDataURL('image/jpeg');
+  }
+
+  const { width, height, data } = drawSquare(MODEL_INPUT_SIZE).getImageData(
+    0,
+    0,
+    MODEL_INPUT_SIZE,
+    MODEL_INPUT_SIZE,
+  );
   return {
-    image: toRgbImage({ width, height, buffer, pixelFormat: 'RGBA' }),
-    previewUriPromise: encodeDataUri(square.canvas),
+    image: toRgbImage({
+      width,
+      height,
+      buffer: data.buffer,
+      pixelFormat: 'RGBA',
+    }),
+    previewUriPromise: encodeSquare(),
   };
 }

@@ -10,6 +10,5 @@ export function resetCanvas(
   if (!context) {
     throw new Error('canvas has no 2d context');
   }
-  context.imageSmoothingQuality = 'medium';
   return context;
 }

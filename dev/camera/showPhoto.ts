@@ -25,6 +25,7 @@ export async function showPhoto(
   const y = PHOTO_CENTER_Y - height / 2;
   const inset = 2 * EDGE_BLUR;
   const context = resetCanvas(frame, FRAME_WIDTH, FRAME_HEIGHT);
+  context.imageSmoothingQuality = 'medium';
 
   context.filter = `blur(${EDGE_BLUR}px)`;
   context.fillRect(x + inset, y + inset, width - 2 * inset, height - 2 * inset);

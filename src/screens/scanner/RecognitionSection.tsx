@@ -21,11 +21,14 @@ const TITLE_KEYS = {
 interface RecognitionSectionProps {
   draft: PriceDraft;
   /** Called once, after the render that shows `recognition`. */
-  onShow: (recognition: Recognition) => void;
+  onRecognitionShown: (recognition: Recognition) => void;
 }
 
 /** The outcome of the recognition, with its candidates. */
-export function RecognitionSection({ draft, onShow }: RecognitionSectionProps) {
+export function RecognitionSection({
+  draft,
+  onRecognitionShown,
+}: RecognitionSectionProps) {
   const { t, language } = useFormatter();
   const { recognition } = useContext(ScanContext);
   const outcome = recognition?.outcome ?? 'pending';
@@ -36,7 +39,7 @@ export function RecognitionSection({ draft, onShow }: RecognitionSectionProps) {
     : title;
   useAnnouncement(recognition && announcement);
 
-  const reportRecognition = useEffectEvent(onShow);
+  const reportRecognition = useEffectEvent(onRecognitionShown);
   useEffect(() => {
     if (recognition) {
       // A transition lets the candidates reach the screen before the rest of the review renders.

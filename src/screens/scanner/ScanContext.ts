@@ -3,7 +3,7 @@ import type { Recognition } from './recognizeProduct';
 
 export interface Scan {
   status: 'idle' | 'captureFailed' | 'captured';
-  /** Absent until the photo is encoded, and if the encoding fails. */
+  /** Absent if the encoding fails, which does not affect the recognition. */
   photoUri?: string;
   /** Absent until the model has run. */
   recognition?: Recognition;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
@@ -37,6 +37,11 @@ export function ScanFlow({ permission, draft, onRestart }: ScanFlowProps) {
   const isCaptured = scan.status === 'captured';
   // The review mounts hidden while the camera starts, so that a capture only has to reveal it.
   const isReviewMounted = useDeferredValue(true, false);
+  // A change of `scan` then renders only the readers of ScanContext.
+  const review = useMemo(
+    () => <ScanReview draft={draft} onRetake={onRestart} />,
+    [draft, onRestart],
+  );
   useAndroidBackButton(isCaptured ? onRestart : undefined);
 
   function findFailure() {
@@ -82,7 +87,7 @@ export function ScanFlow({ permission, draft, onRestart }: ScanFlowProps) {
     fallback ?? (
       <ScanContext value={scan}>
         <View style={isCaptured ? styles.review : styles.hiddenReview}>
-          {isReviewMounted && <ScanReview draft={draft} onRetake={onRestart} />}
+          {isReviewMounted && review}
         </View>
         {!isCaptured && (
           <CaptureView

@@ -65,6 +65,25 @@ describe('during recognition', () => {
     expect(getPriceField()).toHaveDisplayValue('89');
   });
 
+  it("ignores the keyboard's Done key", async () => {
+    const app = await renderPendingReview();
+    await typePrice('89');
+
+    await fireEventAsync(getPriceField(), 'submitEditing');
+
+    expect((await app.readStoredData()).calculations).toEqual([]);
+  });
+
+  it('keeps a tier when the candidates arrive', async () => {
+    const app = await renderPendingReview();
+    await selectCatalogItem('Bananas');
+    await selectOption('Budget');
+
+    await act(async () => app.recognizer.resolveRecognition());
+
+    expect(screen.getByRole('radio', { name: 'Budget' })).toBeChecked();
+  });
+
   it('keeps a catalog item when the candidates arrive', async () => {
     const app = await renderPendingReview();
     await selectCatalogItem('Bananas');

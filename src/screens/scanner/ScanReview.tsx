@@ -1,10 +1,9 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NewRewardCards } from '../../components/NewRewardCards';
 import { useRootNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { useHaptics } from '../../ui/useHaptics';
 import { PriceEditor } from './PriceEditor';
 import { ProductActions } from './ProductActions';
 import { RecognitionSection } from './RecognitionSection';
@@ -19,22 +18,20 @@ interface ScanReviewProps {
   onRetake: () => void;
 }
 
-function ScanReviewContent({ draft, onRetake }: ScanReviewProps) {
+/** The frozen photo with its candidates or, when it has none, with manual entry. */
+export function ScanReview({ draft, onRetake }: ScanReviewProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { playHapticEffect } = useHaptics();
   const remainingScanCount = useRemainingScanCount();
-  const { newRewardIds, countScan } = useScanCounter();
   const [outcome, setOutcome] = useState<Recognition['outcome']>();
   const isRecognizing = outcome === undefined;
+  const newRewardIds = useScanCounter(outcome === 'recognized');
 
   function applyRecognition(recognition: Recognition): void {
     setOutcome(recognition.outcome);
     const [topCandidate] = recognition.candidates;
-    if (topCandidate && navigation.isFocused()) {
-      draft.selectItem(draft.estimate?.item ?? topCandidate.item);
-      playHapticEffect('success');
-      countScan();
+    if (topCandidate && !draft.estimate) {
+      draft.selectItem(topCandidate.item);
     }
   }
 
@@ -48,7 +45,9 @@ function ScanReviewContent({ draft, onRetake }: ScanReviewProps) {
   }
 
   function confirmPrice(): void {
-    draft.saveDraft(outcome === 'recognized' ? 'scan' : 'manual');
+    if (!isRecognizing) {
+      draft.saveDraft(outcome === 'recognized' ? 'scan' : 'manual');
+    }
   }
 
   return (
@@ -78,14 +77,11 @@ function ScanReviewContent({ draft, onRetake }: ScanReviewProps) {
       }
     >
       <NewRewardCards rewardIds={newRewardIds} />
-      <RecognitionSection draft={draft} onShow={applyRecognition} />
+      <RecognitionSection draft={draft} onRecognitionShown={applyRecognition} />
       <ProductActions draft={draft} isEstimatePending={isRecognizing} />
     </ReviewLayout>
   );
 }
-
-/** The frozen photo with its candidates or, when it has none, with manual entry. */
-export const ScanReview = memo(ScanReviewContent);
 
 const styles = StyleSheet.create({
   retakeButton: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import { startTransition, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import type { CapturedPhoto } from '../../services/camera/Camera';
 import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard';
@@ -13,9 +13,10 @@ export function useScan() {
   // A second tap can arrive before the render that disables the button.
   const hasStarted = useRef(false);
 
-  // Sets the status too, because this update can overtake the transition in `startScan`.
-  function addResult(result: Omit<Scan, 'status'>): void {
-    setScan(currentScan => ({ ...currentScan, ...result, status: 'captured' }));
+  function leaveViewfinder(nextScan: Scan): void {
+    setScan(nextScan);
+    // Confirm or Convert takes the position of the capture button.
+    blockSecondTap();
   }
 
   async function startScan(
@@ -27,23 +28,17 @@ export function useScan() {
     hasStarted.current = true;
 
     const photo = await capturePhoto().catch(() => undefined);
-    // As a transition, this render does not delay the start of the model.
-    startTransition(() => {
-      setScan({ status: photo ? 'captured' : 'captureFailed' });
-      // Confirm or Convert takes the position of the capture button.
-      blockSecondTap();
-    });
     if (!photo) {
+      leaveViewfinder({ status: 'captureFailed' });
       return;
     }
-    photo.previewUriPromise.then(
-      photoUri => addResult({ photoUri }),
-      // The review works without the photo.
-      () => undefined,
-    );
-    addResult({
-      recognition: await recognizeProduct(recognizer, photo.image),
-    });
+
+    const recognitionPromise = recognizeProduct(recognizer, photo.image);
+    const photoUri = await photo.previewUriPromise.catch(() => undefined);
+    leaveViewfinder({ status: 'captured', photoUri });
+
+    const recognition = await recognitionPromise;
+    setScan({ status: 'captured', photoUri, recognition });
   }
 
   return { scan, startScan };
