@@ -71,6 +71,7 @@ export function createFakeBilling(
   }
 
   const billing: FakeBilling = {
+    canListPendingPurchases: false,
     outcome: 'purchased',
     connection: 'online',
     ownedProductId: initialEntitlement.premium

@@ -19,6 +19,8 @@ export type RestoreOutcome = PurchaseOutcome | { type: 'nothingToRestore' };
 export type StoreEntitlement = Pick<Entitlement, 'premium' | 'productId'>;
 
 export interface Billing {
+  /** If true, `buy` returns `pending` for every product while the store lists one as pending. */
+  canListPendingPurchases: boolean;
   /** Rejects when the store is unreachable or does not know `productId`. */
   getProduct(productId: string): Promise<StoreProduct>;
   buy(productId: string): Promise<PurchaseOutcome>;

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type {
   Billing,
   PurchaseOutcome,
@@ -65,6 +66,7 @@ export function createStoreBilling(
   }
 
   return {
+    canListPendingPurchases: Platform.OS === 'android',
     getEntitlement,
 
     async getProduct(productId) {

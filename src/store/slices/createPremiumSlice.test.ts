@@ -79,6 +79,17 @@ describe('a pending purchase', () => {
     expect(services.billing.ownedProductId).toBeUndefined();
   });
 
+  it('is not stored when the store can list pending purchases', async () => {
+    const services = createTestServices();
+    const store = await launchStore(services);
+    services.billing.canListPendingPurchases = true;
+    services.billing.outcome = 'pending';
+
+    await store.actions.buyPremium(PRODUCT_ID);
+
+    expect(store.getState().entitlement.pendingPurchase).toBeUndefined();
+  });
+
   it('is removed when Premium starts', async () => {
     const { store } = await startPendingPurchase();
 

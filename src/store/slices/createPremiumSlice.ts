@@ -73,7 +73,8 @@ export function createPremiumSlice({
         return { type: 'pending' };
       }
       const outcome = await billing.buy(productId);
-      if (outcome.type === 'pending') {
+      // Where the store lists pending purchases, `billing.buy` blocks the other product itself.
+      if (outcome.type === 'pending' && !billing.canListPendingPurchases) {
         await savePendingPurchase(productId);
       }
       return applyOutcome(outcome);
