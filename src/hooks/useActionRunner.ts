@@ -3,11 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useDoubleTapGuard } from '../ui/useDoubleTapGuard';
 import { useToast } from '../ui/useToast';
 
+interface ActionRunnerOptions {
+  /** Pass false for a control that stays in place and takes repeated taps, such as a switch. */
+  shouldBlockSecondTap?: boolean;
+}
+
 /**
  * Returns a function that runs a store action together with whatever must follow its success.
  * A rejection shows a toast. A call made while another is pending is ignored, as is a double tap.
  */
-export function useActionRunner(): (
+export function useActionRunner({
+  shouldBlockSecondTap = true,
+}: ActionRunnerOptions = {}): (
   action: () => Promise<unknown>,
 ) => Promise<void> {
   const { t } = useTranslation();
@@ -21,7 +28,9 @@ export function useActionRunner(): (
         return;
       }
       isPending.current = true;
-      blockSecondTap();
+      if (shouldBlockSecondTap) {
+        blockSecondTap();
+      }
       try {
         await action();
       } catch {
@@ -30,6 +39,6 @@ export function useActionRunner(): (
         isPending.current = false;
       }
     },
-    [blockSecondTap, showToast, t],
+    [blockSecondTap, shouldBlockSecondTap, showToast, t],
   );
 }

@@ -15,16 +15,24 @@ import {
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
+interface Tap {
+  position: TapPosition;
+  timeMs: number;
+}
+
 /** Keeps the second tap of a double tap from pressing a control that the first one revealed. */
 export function DoubleTapGuardProvider({ children }: { children: ReactNode }) {
-  const lastTapPosition = useRef<TapPosition>(null);
+  const lastTap = useRef<Tap>(null);
   const [blockedPosition, setBlockedPosition] = useState<TapPosition | null>(
     null,
   );
-  const blockSecondTap = useCallback(
-    () => setBlockedPosition(lastTapPosition.current),
-    [],
-  );
+  const blockSecondTap = useCallback(() => {
+    const tap = lastTap.current;
+    // The back button and the keyboard also replace controls, long after the last tap.
+    if (tap && Date.now() - tap.timeMs < DOUBLE_TAP_INTERVAL_MS) {
+      setBlockedPosition(tap.position);
+    }
+  }, []);
 
   useEffect(() => {
     if (!blockedPosition) {
@@ -39,7 +47,7 @@ export function DoubleTapGuardProvider({ children }: { children: ReactNode }) {
 
   /** Returns false, which leaves the touch to the control under it. */
   function recordTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
-    lastTapPosition.current = { pageX, pageY };
+    lastTap.current = { position: { pageX, pageY }, timeMs: Date.now() };
     return false;
   }
 

@@ -13,7 +13,7 @@ export const DoubleTapGuardContext = createNamedContext<() => void>(
 );
 
 /**
- * Returns `blockSecondTap`, which briefly blocks touches around the last tap. Call it when a press
+ * Returns `blockSecondTap`, which briefly blocks touches around a recent tap. Call it when a press
  * replaces its control. Navigation, sheets, dialogs and `useActionRunner` already do.
  */
 export function useDoubleTapGuard(): () => void {

@@ -110,3 +110,15 @@ test('double tap: Take photo does not press Convert after a failed capture', asy
   await expect(page.getByText("Couldn't take the photo")).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
+
+test('double tap: a switch takes both taps', async ({ page }) => {
+  await openPreview(page);
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Privacy');
+  const crashReportSwitch = page.getByRole('switch');
+  const wasChecked = await crashReportSwitch.isChecked();
+
+  await doubleTap(crashReportSwitch);
+
+  await expect(crashReportSwitch).toBeChecked({ checked: wasChecked });
+});

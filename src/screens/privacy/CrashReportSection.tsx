@@ -15,7 +15,7 @@ export function CrashReportSection() {
   const { t } = useTranslation();
   const isEnabled = useAppStore(state => state.isCrashReportingEnabled);
   const { setCrashReportingEnabled } = useAppActions();
-  const runAction = useActionRunner();
+  const runAction = useActionRunner({ shouldBlockSecondTap: false });
   const { crashReportUrl } = appConfig;
 
   return (

@@ -23,7 +23,7 @@ export function ResultScreen({ route }: RootScreenProps<'Result'>) {
     requireCalculation(state, route.params.calculationId),
   );
   const { replacePhrase } = useAppActions();
-  const runAction = useActionRunner();
+  const runAction = useActionRunner({ shouldBlockSecondTap: false });
   const [isSharing, setIsSharing] = useState(false);
 
   return (
