@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { emitForegroundEvent } from '../../dev/controls/emitForegroundEvent';
 import { createI18n } from '../../src/i18n/createI18n';
 import { clickButton } from './support/clickButton';
+import { convertPrice } from './support/convertPrice';
 import { getCenter } from './support/dragElement';
 import { openPreview } from './support/openPreview';
 import { openScanner } from './support/scannerSteps';
@@ -121,4 +123,25 @@ test('double tap: a switch takes both taps', async ({ page }) => {
   await doubleTap(crashReportSwitch);
 
   await expect(crashReportSwitch).toBeChecked({ checked: wasChecked });
+});
+
+test('double tap: Buy it answers one due decision', async ({ page }) => {
+  // The fixture has two waits. With this third one, all have ended by March.
+  await openPreview(page, { fixture: 'active' });
+  await convertPrice(page, '150');
+  await clickButton(page, 'Wait');
+  await clickButton(page, 'Back');
+  await page.evaluate(() =>
+    window.fakes.clock.setTime(new Date('2027-03-01T09:00')),
+  );
+  await page.evaluate(emitForegroundEvent);
+  // The first answer inserts its outcome above the buttons. Later answers leave them in place.
+  await page.getByText('2 more to decide').waitFor();
+  await clickButton(page, 'Buy it');
+  await page.getByText('1 more to decide').waitFor();
+
+  await doubleTap(getButton(page, 'Buy it'));
+
+  await expect(page.getByText('more to decide')).toBeHidden();
+  await expect(page.getByText('Still want')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGoal } from '../../../dev/fixtures/createGoal';
 import { createEntry } from '../../../test/support/createEntry';
 import { renderApp } from '../../../test/support/renderApp';
@@ -60,6 +60,19 @@ describe('DueDecisionCard', () => {
     await pressButton('Buy it');
 
     expect(await screen.findByText('Still want “Coat”?')).toBeOnTheScreen();
+  });
+
+  it('ignores a late press on the button of an answered entry', async () => {
+    const app = await renderWaits({}, {});
+    const firstEntryButton = screen.getByRole('button', { name: 'Buy it' });
+    await pressButton('Buy it');
+
+    await act(async () => fireEvent.press(firstEntryButton));
+
+    expect((await app.readStoredData()).calculations).toMatchObject([
+      { decision: 'purchased' },
+      { decision: 'deferred' },
+    ]);
   });
 
   it('opens the Result of the entry', async () => {

@@ -55,6 +55,8 @@ export function DueDecisionCard() {
       )}
       {dueEntry && (
         <DueDecisionQuestion
+          // Remounts the buttons, so that a touch that began on one entry cannot answer the next.
+          key={dueEntry.id}
           calculation={dueEntry}
           remainingCount={otherDueEntries.length}
           onDecide={decision => saveAnswer(dueEntry, decision)}
