@@ -98,6 +98,19 @@ describe('for any work time, schedule and date', () => {
       expect(stopMinutes[initialIndex]).toBeGreaterThan(0);
     });
   });
+
+  it('has a stop between the start and an answer of 3 minutes or more', () => {
+    expectForAnyScale(({ stopMinutes, initialIndex, actualMinutes }) => {
+      fc.pre(actualMinutes >= 3);
+      const firstHigherIndex = stopMinutes.findIndex(
+        minutes => minutes > actualMinutes,
+      );
+
+      expect([firstHigherIndex - 1, firstHigherIndex]).not.toContain(
+        initialIndex,
+      );
+    });
+  });
 });
 
 describe('over many dates', () => {
@@ -133,6 +146,20 @@ describe('over many dates', () => {
     expect(Math.min(...ratios)).toBeGreaterThan(1 / 2.1);
     expect(Math.max(...ratios)).toBeLessThan(2.1);
   });
+
+  it.each([3, 17, 260, 2784, 5e6])(
+    'never starts on a stop that earns three stars for an answer of %d minutes',
+    actualMinutes => {
+      const starCounts = createDailyScales(actualMinutes, 365)
+        .map(getStartMinutes)
+        .map(
+          guessMinutes =>
+            rateGuessCloseness({ guessMinutes, actualMinutes }).starCount,
+        );
+
+      expect(starCounts).not.toContain(3);
+    },
+  );
 
   it.each([1, 17, 260, 2784, 5e6])(
     'starts above an answer of %d minutes about half of the time',

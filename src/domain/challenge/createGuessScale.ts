@@ -10,6 +10,9 @@ const STOP_COUNT = 11;
 /** The answer is at most this many intervals from the start, and the start at least as far from each end. */
 const MAX_ANSWER_DISTANCE = 3;
 
+/** Excludes the stops next to the answer, where an untouched slider would often earn three stars. */
+const MIN_ANSWER_DISTANCE = 2;
+
 /** Exceeds the ratio of about 10 that `STOP_COUNT` stops span. */
 const CANDIDATE_RANGE_FACTOR = 100;
 
@@ -71,10 +74,17 @@ export function createGuessScale({
 
   // The start is as often above the answer as below it. The range is then chosen around the
   // start, so neither the bounds nor the thumb's position tells on which side the answer lies.
-  const startOffset =
-    getDailyInteger(date, GOLDEN_RATIO, 2 * MAX_ANSWER_DISTANCE) -
-    MAX_ANSWER_DISTANCE;
-  const startIndex = Math.max(0, firstHigherIndex + startOffset);
+  const isStartAboveAnswer = getDailyInteger(date, GOLDEN_RATIO, 2) === 1;
+  const answerDistance =
+    MIN_ANSWER_DISTANCE +
+    getDailyInteger(
+      date,
+      Math.E,
+      MAX_ANSWER_DISTANCE - MIN_ANSWER_DISTANCE + 1,
+    );
+  const startIndex = isStartAboveAnswer
+    ? firstHigherIndex + answerDistance - 1
+    : Math.max(0, firstHigherIndex - answerDistance);
   const lowerStopCount =
     MAX_ANSWER_DISTANCE +
     getDailyInteger(date, Math.SQRT2, STOP_COUNT - 2 * MAX_ANSWER_DISTANCE);
