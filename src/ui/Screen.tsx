@@ -27,7 +27,6 @@ interface ScreenProps {
   hasTabBar?: boolean;
   /** Height below the focused input that must stay visible above the keyboard. */
   keyboardOffset?: number;
-  scrollRef?: ScreenScrollRef;
   children: ReactNode;
 }
 
@@ -37,12 +36,10 @@ export function Screen({
   isScrollable = true,
   hasTabBar,
   keyboardOffset = DEFAULT_KEYBOARD_OFFSET,
-  scrollRef,
   children,
 }: ScreenProps) {
   const styles = useStyles();
-  const defaultScrollRef: ScreenScrollRef = useRef(null);
-  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  const scrollViewRef: ScreenScrollRef = useRef(null);
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
   const safeBottomInset = useBottomInset();

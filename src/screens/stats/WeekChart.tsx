@@ -116,5 +116,4 @@ export function WeekChart({
 const styles = StyleSheet.create({
   // The tooltip of the highest point reaches into this margin.
   plot: { marginTop: TOOLTIP_HEIGHT - SPACING.xs },
-  column: { flex: 1 },
 });
