@@ -128,7 +128,7 @@ describe('over many dates', () => {
     return getStartMinutes(scale) > ACTUAL_MINUTES;
   }
 
-  function calculateShare(items, isMatch) {
+  function calculateMatchFraction(items, isMatch) {
     return items.filter(isMatch).length / items.length;
   }
 
@@ -164,12 +164,12 @@ describe('over many dates', () => {
   it.each([1, 17, 260, 2784, 5e6])(
     'starts above an answer of %d minutes about half of the time',
     actualMinutes => {
-      const share = calculateShare(
+      const fraction = calculateMatchFraction(
         createDailyScales(actualMinutes, 365),
         scale => getStartMinutes(scale) > actualMinutes,
       );
 
-      expect(share).toBeCloseTo(0.5, 1);
+      expect(fraction).toBeCloseTo(0.5, 1);
     },
   );
 
@@ -180,10 +180,9 @@ describe('over many dates', () => {
         ({ initialIndex }) => initialIndex === index,
       );
 
-      expect(calculateShare(matchingScales, isStartAboveAnswer)).toBeCloseTo(
-        0.5,
-        1,
-      );
+      expect(
+        calculateMatchFraction(matchingScales, isStartAboveAnswer),
+      ).toBeCloseTo(0.5, 1);
     },
   );
 
@@ -192,10 +191,9 @@ describe('over many dates', () => {
       .slice(1)
       .filter((_, previousIndex) => isStartAboveAnswer(scales[previousIndex]));
 
-    expect(calculateShare(followingScales, isStartAboveAnswer)).toBeCloseTo(
-      0.5,
-      1,
-    );
+    expect(
+      calculateMatchFraction(followingScales, isStartAboveAnswer),
+    ).toBeCloseTo(0.5, 1);
   });
 
   it('puts the answer in each of the 10 intervals between stops', () => {
@@ -203,12 +201,12 @@ describe('over many dates', () => {
   });
 
   it('moves the answer to another interval on over 80% of dates', () => {
-    const share = calculateShare(
+    const fraction = calculateMatchFraction(
       answerIndexes,
       (answerIndex, dayIndex) => answerIndex !== answerIndexes[dayIndex - 1],
     );
 
-    expect(share).toBeGreaterThan(0.8);
+    expect(fraction).toBeGreaterThan(0.8);
   });
 });
 

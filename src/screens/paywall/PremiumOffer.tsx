@@ -44,7 +44,7 @@ export function PremiumOffer({ reason }: { reason: PaywallReason }) {
   const isPaymentPending = outcomeType === 'pending';
   const isPurchaseBlocked = activeRequest !== undefined || isPaymentPending;
 
-  function retryLoad() {
+  function retryLoadingProducts() {
     blockSecondTap();
     loadProducts();
   }
@@ -64,7 +64,7 @@ export function PremiumOffer({ reason }: { reason: PaywallReason }) {
         />
       )}
       {productsState.status === 'failed' ? (
-        <Button label={t('common.retry')} onPress={retryLoad} />
+        <Button label={t('common.retry')} onPress={retryLoadingProducts} />
       ) : (
         <BuyButton
           productsState={productsState}
