@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyTabScreen } from '../../components/EmptyTabScreen';
 import { findCountry } from '../../data/countries';
@@ -18,6 +18,12 @@ import { SpendingCards } from './SpendingCards';
 import { WeeklyTotalChart } from './WeeklyTotalChart';
 
 const MONDAY = 1;
+
+/** Mounts `children` after the first frame. For content that is mostly below the screen's edge. */
+function DeferredContent({ children }: { children: ReactNode }) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
 
 function StatsContent({ calculations }: { calculations: Calculation[] }) {
   const { t } = useTranslation();
@@ -41,14 +47,17 @@ function StatsContent({ calculations }: { calculations: Calculation[] }) {
       {isPremium && <WeeklyTotalChart stats={stats} />}
       <SkippedTimeCard calculations={calculations} />
       {isPremium ? (
-        <>
+        <DeferredContent>
           <CategoryChartCard calculations={calculations} />
           <EntryAverageChart stats={stats} />
-        </>
+          <DecisionSplitCard stats={stats} />
+        </DeferredContent>
       ) : (
-        <LockedChartsCard />
+        <>
+          <LockedChartsCard />
+          <DecisionSplitCard stats={stats} />
+        </>
       )}
-      <DecisionSplitCard stats={stats} />
     </Screen>
   );
 }
