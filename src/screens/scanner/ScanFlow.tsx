@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
@@ -6,6 +6,7 @@ import type {
   CameraPermission,
   CameraStatus,
 } from '../../services/camera/Camera';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { CaptureView } from './CaptureView';
 import { ManualEntryView } from './ManualEntryView';
 import { PermissionDeniedView } from './PermissionDeniedView';
@@ -35,8 +36,6 @@ export function ScanFlow({ permission, draft, onRestart }: ScanFlowProps) {
   });
   const { scan, startScan } = useScan();
   const isCaptured = scan.status === 'captured';
-  // The review mounts hidden while the camera starts, so that a capture only has to reveal it.
-  const isReviewMounted = useDeferredValue(true, false);
   // A change of `scan` then renders only the readers of ScanContext.
   const review = useMemo(
     () => <ScanReview draft={draft} onRetake={onRestart} />,
@@ -86,8 +85,9 @@ export function ScanFlow({ permission, draft, onRestart }: ScanFlowProps) {
   return (
     fallback ?? (
       <ScanContext value={scan}>
+        {/* The review mounts hidden while the camera starts, so that a capture only reveals it. */}
         <View style={isCaptured ? styles.review : styles.hiddenReview}>
-          {isReviewMounted && review}
+          <DeferredContent>{review}</DeferredContent>
         </View>
         {!isCaptured && (
           <CaptureView

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyTabScreen } from '../../components/EmptyTabScreen';
 import { findCountry } from '../../data/countries';
@@ -7,6 +7,7 @@ import { calculateStats } from '../../domain/stats/calculateStats';
 import { useIsPremium, useProfile } from '../../hooks/useAppStore';
 import { useFocusedCalculations } from '../../hooks/useFocusedCalculations';
 import { useToday } from '../../hooks/useToday';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
 import { CategoryChartCard } from './CategoryChartCard';
@@ -18,12 +19,6 @@ import { SpendingCards } from './SpendingCards';
 import { WeeklyTotalChart } from './WeeklyTotalChart';
 
 const MONDAY = 1;
-
-/** Mounts `children` after the first frame. For content that is mostly below the screen's edge. */
-function DeferredContent({ children }: { children: ReactNode }) {
-  const isMounted = useDeferredValue(true, false);
-  return isMounted ? children : null;
-}
 
 function StatsContent({ calculations }: { calculations: Calculation[] }) {
   const { t } = useTranslation();
