@@ -1,4 +1,4 @@
-import { useFormatter } from '../../i18n/useFormatter';
+import { useTranslation } from 'react-i18next';
 import { Stack } from '../../ui/Stack';
 import { ProductCard } from './ProductCard';
 import type { ScanCandidate } from './toScanCandidates';
@@ -14,7 +14,7 @@ export function ProductOptions({
   draft,
   candidates = [],
 }: ProductOptionsProps) {
-  const { t } = useFormatter();
+  const { t } = useTranslation();
   // The draft takes the top candidate one render after it appears.
   const selectedItem = draft.estimate?.item ?? candidates[0]?.item;
   if (!selectedItem) {
