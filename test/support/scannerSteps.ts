@@ -18,3 +18,16 @@ export function getPriceField() {
 export async function typePrice(text: string): Promise<void> {
   await fireEventAsync.changeText(getPriceField(), text);
 }
+
+export async function selectOption(name: string) {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
+}
+
+export async function selectCatalogItem(name: string) {
+  await pressButton('Something else');
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Search products and services'),
+    name,
+  );
+  await selectOption(name);
+}

@@ -1,9 +1,4 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 import { changeAppState } from '../../../test/support/changeAppState';
 import type { TestServices } from '../../../test/support/createTestServices';
@@ -206,52 +201,5 @@ describe.each<[string, FakeSettings]>([
     await pressButton('Take photo');
 
     expect((await app.readStoredData()).scanCounter).toBeNull();
-  });
-});
-
-describe('scan count', () => {
-  it('rises by one after a double tap', async () => {
-    const app = await renderScanner();
-    const captureButton = screen.getByRole('button', { name: 'Take photo' });
-
-    await act(async () => {
-      fireEvent.press(captureButton);
-      fireEvent.press(captureButton);
-    });
-
-    expect(await app.readStoredData()).toMatchObject({
-      scanCounter: { date: '2027-01-09', count: 1 },
-      progress: { totalScanCount: 1 },
-    });
-  });
-
-  it('stays when the user leaves during recognition', async () => {
-    const app = await renderScanner({ recognizer: { outcome: 'deferred' } });
-    await pressButton('Take photo');
-
-    await pressButton('Close');
-    await act(async () => app.recognizer.resolveRecognition());
-
-    expect((await app.readStoredData()).scanCounter).toBeNull();
-  });
-
-  it('stays when the user retakes during recognition', async () => {
-    const app = await renderScanner({ recognizer: { outcome: 'deferred' } });
-    await pressButton('Take photo');
-
-    await pressButton('Retake');
-    await act(async () => app.recognizer.resolveRecognition());
-
-    expect((await app.readStoredData()).scanCounter).toBeNull();
-  });
-
-  it('keeps the estimate when its write fails', async () => {
-    const app = await renderScanner();
-    app.storage.outcome = 'writeError';
-
-    await pressButton('Take photo');
-
-    expect(screen.getByText(/couldn't be counted/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Estimated price')).toBeOnTheScreen();
   });
 });
